@@ -1,0 +1,5 @@
+export type HapticEffect = 'selection' | 'save' | 'delete';
+
+export interface Haptics {
+  play(effect: HapticEffect): void;
+}
