@@ -20,7 +20,10 @@ export interface SharedText {
 }
 
 export interface Files {
-  /** Offers files of every type, since the pickers cannot filter by extension. */
+  /**
+   * Offers files of every type, since the pickers cannot filter by extension. Rejects if a chosen
+   * file cannot be copied, such as a cloud file while offline.
+   */
   pickDocuments(options: { allowsMultiple: boolean }): Promise<PickDocumentsResult>;
   /** The size in bytes of a `file:` or `content:` URI, without reading it; null when unknown. */
   getSize(uri: string): Promise<number | null>;

@@ -38,7 +38,7 @@ export interface SystemCalendar extends PermissionGate {
   createEvent(calendarId: string, event: NewCalendarEvent): Promise<string>;
   /**
    * The events that overlap `range`, in no particular order, from `calendarIds` or else from every
-   * calendar. iOS searches only the first four years of a range.
+   * calendar (on Android, every visible one). iOS searches only the first four years of a range.
    */
   listEvents(range: TimeRange, calendarIds?: string[]): Promise<CalendarEvent[]>;
   /** Deletes whichever event has `id`, in any calendar. An unknown `id` is ignored. */

@@ -1,0 +1,20 @@
+import { AppState, BackHandler } from 'react-native';
+
+import type { AppLifecycle } from '@/core/services/appLifecycle';
+
+export const appLifecycle: AppLifecycle = {
+  onForeground(listener) {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') listener();
+    });
+    return () => subscription.remove();
+  },
+
+  interceptBackButton(listener) {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      listener();
+      return true;
+    });
+    return () => subscription.remove();
+  },
+};
