@@ -1,0 +1,147 @@
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export type Rect = Point & Size;
+
+export type Segment = [Point, Point];
+
+/** The least distance between a label and anything else, in pixels. */
+const MARGIN = 4;
+/** The distances between a pin and its label that are tried, in pixels. */
+const LABEL_GAPS = [6, 26, 54, 90];
+const WALK_FRACTIONS = [0.5, 0.42, 0.58, 0.33, 0.67, 0.25, 0.75];
+/** Bounds the backtracking, whose worst case is exponential. */
+const MAX_STEP_COUNT = 600;
+
+export function centerRect({ x, y }: Point, { width, height }: Size): Rect {
+  return { x: x - width / 2, y: y - height / 2, width, height };
+}
+
+export function getCenter({ x, y, width, height }: Rect): Point {
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+export function doRectsOverlap(first: Rect, second: Rect): boolean {
+  return (
+    first.x < second.x + second.width + MARGIN &&
+    second.x < first.x + first.width + MARGIN &&
+    first.y < second.y + second.height + MARGIN &&
+    second.y < first.y + first.height + MARGIN
+  );
+}
+
+export function getNearestPoint(rect: Rect, { x, y }: Point): Point {
+  return {
+    x: clamp(x, rect.x, rect.x + rect.width),
+    y: clamp(y, rect.y, rect.y + rect.height),
+  };
+}
+
+function clamp(value: number, minimum: number, maximum: number): number {
+  return Math.max(minimum, Math.min(value, maximum));
+}
+
+function moveInside(rect: Rect, bounds: Rect): Rect {
+  return {
+    ...rect,
+    x: clamp(rect.x, bounds.x, bounds.x + bounds.width - rect.width),
+    y: clamp(rect.y, bounds.y, bounds.y + bounds.height - rect.height),
+  };
+}
+
+function doesSegmentCrossRect([from, to]: Segment, rect: Rect): boolean {
+  const center = getCenter(rect);
+  const deltaX = to.x - from.x;
+  const deltaY = to.y - from.y;
+  const boundingBox = centerRect(
+    { x: from.x + deltaX / 2, y: from.y + deltaY / 2 },
+    { width: Math.abs(deltaX), height: Math.abs(deltaY) },
+  );
+  // The segment's normal is the only separating axis besides those of the bounding box.
+  const centerDistance = Math.abs(deltaX * (center.y - from.y) - deltaY * (center.x - from.x));
+  const rectRadius = (Math.abs(deltaX) * rect.height + Math.abs(deltaY) * rect.width) / 2;
+  return doRectsOverlap(boundingBox, rect) && centerDistance < rectRadius;
+}
+
+/** Positions around `pin` and inside `bounds`: near before far, clear of `route` before over it. */
+export function listLabelCandidates(pin: Rect, size: Size, bounds: Rect, route: Segment[]): Rect[] {
+  const center = getCenter(pin);
+  const candidates = LABEL_GAPS.flatMap((gap) => {
+    const reachX = (pin.width + size.width) / 2 + gap;
+    const reachY = (pin.height + size.height) / 2 + gap;
+    const slideX = Math.max(0, size.width / 2 - pin.width / 2);
+    const slideY = Math.max(0, size.height / 2 - pin.height / 2);
+    const offsets = [0, 1, -1].flatMap((slide) => [
+      { x: slide * slideX, y: -reachY },
+      { x: slide * slideX, y: reachY },
+      { x: reachX, y: slide * slideY },
+      { x: -reachX, y: slide * slideY },
+    ]);
+    const corners = [1, -1].flatMap((side) => [
+      { x: side * (reachX - pin.width / 2), y: -reachY },
+      { x: side * (reachX - pin.width / 2), y: reachY },
+    ]);
+    return [...offsets, ...corners].map((offset) => {
+      const rect = moveInside(
+        centerRect({ x: center.x + offset.x, y: center.y + offset.y }, size),
+        bounds,
+      );
+      const coversRoute = route.some((segment) => doesSegmentCrossRect(segment, rect));
+      return { rect, cost: gap + (coversRoute ? 30 : 0) };
+    });
+  });
+  return candidates.sort((first, second) => first.cost - second.cost).map(({ rect }) => rect);
+}
+
+/** Positions on `segment`, from its middle outwards, and then beside it. */
+export function listWalkCandidates([from, to]: Segment, size: Size, bounds: Rect): Rect[] {
+  const offsets = [
+    { x: 0, y: 0 },
+    { x: 0, y: -size.height * 0.75 },
+    { x: 0, y: size.height * 0.75 },
+    { x: size.width / 2, y: 0 },
+    { x: -size.width / 2, y: 0 },
+  ];
+  const points = WALK_FRACTIONS.map((fraction) => ({
+    x: from.x + (to.x - from.x) * fraction,
+    y: from.y + (to.y - from.y) * fraction,
+  })).filter((point) => doRectsOverlap({ ...point, width: 0, height: 0 }, bounds));
+  return offsets.flatMap((offset) =>
+    points.map(({ x, y }) =>
+      moveInside(centerRect({ x: x + offset.x, y: y + offset.y }, size), bounds),
+    ),
+  );
+}
+
+/**
+ * Chooses one rectangle from each list so that none overlaps another or an obstacle, preferring
+ * the earlier ones of each list. Returns null when it finds no such choice.
+ */
+export function placeLabels(candidateLists: Rect[][], obstacles: Rect[]): Rect[] | null {
+  let stepCount = 0;
+
+  function search(remainingLists: Rect[][]): Rect[] | null {
+    const [candidates, ...laterLists] = remainingLists;
+    if (!candidates) return [];
+    if (laterLists.some((list) => list.length === 0)) return null;
+    for (const candidate of candidates) {
+      if (++stepCount > MAX_STEP_COUNT) return null;
+      const laterRects = search(laterLists.map((list) => excludeOverlaps(list, [candidate])));
+      if (laterRects) return [candidate, ...laterRects];
+    }
+    return null;
+  }
+
+  return search(candidateLists.map((list) => excludeOverlaps(list, obstacles)));
+}
+
+export function excludeOverlaps(candidates: Rect[], obstacles: Rect[]): Rect[] {
+  return candidates.filter((rect) => !obstacles.some((obstacle) => doRectsOverlap(rect, obstacle)));
+}

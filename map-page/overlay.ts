@@ -1,0 +1,153 @@
+import { LayerGroup, Polyline, type Map as LeafletMap } from 'leaflet';
+
+import type { MapScene } from '@/domains/location/mapMessages';
+
+import { clusterPins, type Cluster } from './clusters';
+import { createMarker, measureElement, Z_INDEX } from './dom';
+import {
+  centerRect,
+  doRectsOverlap,
+  excludeOverlaps,
+  getCenter,
+  getNearestPoint,
+  listLabelCandidates,
+  listWalkCandidates,
+  placeLabels,
+  type Point,
+  type Rect,
+  type Segment,
+} from './labelPlacement';
+import {
+  createLabel,
+  createLeader,
+  createPin,
+  createWalkChip,
+  type OverlayHandlers,
+} from './overlayElements';
+
+/** Tried in order until every label fits: first shorter labels, then fewer pins. */
+const DETAIL_LEVELS = [
+  { clusterRadius: 34, maxRowCount: 5 },
+  { clusterRadius: 34, maxRowCount: 3 },
+  { clusterRadius: 34, maxRowCount: 2 },
+  { clusterRadius: 34, maxRowCount: 1 },
+  { clusterRadius: 70, maxRowCount: 1 },
+  { clusterRadius: 120, maxRowCount: 1 },
+  { clusterRadius: 200, maxRowCount: 1 },
+  { clusterRadius: Infinity, maxRowCount: 1 },
+];
+
+const EDGE_INSET = 8;
+/** The share of the viewport that labels can cover and still be placed. */
+const MAX_LABEL_COVERAGE = 0.6;
+const MIN_LABEL_AREA = 100 * 44;
+
+interface PlacedElement {
+  element: HTMLElement;
+  rect: Rect;
+}
+
+interface PlacedCluster {
+  pin: PlacedElement;
+  label: PlacedElement;
+}
+
+interface Walk {
+  segment: Segment;
+  element: HTMLElement;
+}
+
+interface OverlayContext {
+  bounds: Rect;
+  obstacles: Rect[];
+  walks: Walk[];
+  handlers: OverlayHandlers;
+}
+
+/** Lays out the pins, labels and route for the current view. Also returns the areas they cover. */
+export function createOverlay(
+  map: LeafletMap,
+  scene: MapScene,
+  obstacles: Rect[],
+  handlers: OverlayHandlers,
+): { layer: LayerGroup; rects: Rect[] } {
+  const { x: width, y: height } = map.getSize();
+  const viewport = { x: 0, y: 0, width, height };
+  const bounds = centerRect(getCenter(viewport), {
+    width: width - 2 * EDGE_INSET,
+    height: height - 2 * EDGE_INSET,
+  });
+  const visiblePins = scene.pins
+    .map((pin) => ({ pin, point: map.latLngToContainerPoint(pin) }))
+    .filter(({ point }) => doRectsOverlap(centerRect(point, { width: 24, height: 24 }), viewport));
+  const walks = scene.legs.map((leg): Walk => ({
+    segment: [map.latLngToContainerPoint(leg.from), map.latLngToContainerPoint(leg.to)],
+    element: createWalkChip(leg),
+  }));
+  const context = { bounds, obstacles, walks, handlers };
+
+  const layer = new LayerGroup(
+    scene.legs.map(
+      ({ from, to }) =>
+        new Polyline([from, to], { className: 'route', dashArray: '0 8', interactive: false }),
+    ),
+  );
+  const addElement = (element: HTMLElement, { x, y }: Point, zIndex: number) =>
+    layer.addLayer(createMarker(map.containerPointToLatLng([x, y]), element, zIndex));
+
+  for (const { clusterRadius, maxRowCount } of DETAIL_LEVELS) {
+    const layout = layOut(clusterPins(visiblePins, clusterRadius), maxRowCount, context);
+    if (!layout) continue;
+    for (const { pin, label } of layout.clusters) {
+      const center = getCenter(pin.rect);
+      addElement(createLeader(center, getNearestPoint(label.rect, center)), center, Z_INDEX.leader);
+      addElement(label.element, label.rect, Z_INDEX.label);
+      addElement(pin.element, center, Z_INDEX.pin);
+    }
+    for (const { element, rect } of layout.chips) addElement(element, rect, Z_INDEX.walk);
+    const placed = [...layout.clusters.flatMap(({ pin, label }) => [pin, label]), ...layout.chips];
+    return { layer, rects: placed.map(({ rect }) => rect) };
+  }
+  return { layer, rects: [] };
+}
+
+function layOut(
+  clusters: Cluster[],
+  maxRowCount: number,
+  { bounds, obstacles, walks, handlers }: OverlayContext,
+): { clusters: PlacedCluster[]; chips: PlacedElement[] } | null {
+  // Skips building and measuring hundreds of labels that cannot fit.
+  const maxLabelCount = (bounds.width * bounds.height * MAX_LABEL_COVERAGE) / MIN_LABEL_AREA;
+  if (clusters.length > Math.max(1, maxLabelCount)) return null;
+
+  const route = walks.map(({ segment }) => segment);
+  const parts = clusters.map((cluster) => {
+    const pin = createPin(cluster, handlers);
+    const pinRect = centerRect(cluster.point, measureElement(pin));
+    const label = createLabel(cluster, maxRowCount, handlers);
+    const candidates = listLabelCandidates(pinRect, measureElement(label), bounds, route);
+    return { pin: { element: pin, rect: pinRect }, label, candidates };
+  });
+  const occupiedRects = [...obstacles, ...parts.map(({ pin }) => pin.rect)];
+
+  // A chip has few positions, so chips go first. One whose leg is too short to hold it is left out.
+  const chips: PlacedElement[] = [];
+  for (const { segment, element } of walks) {
+    const candidates = listWalkCandidates(segment, measureElement(element), bounds);
+    const [rect] = excludeOverlaps(candidates, occupiedRects);
+    if (!rect) continue;
+    chips.push({ element, rect });
+    occupiedRects.push(rect);
+  }
+
+  const labelRects = placeLabels(
+    parts.map(({ candidates }) => candidates),
+    occupiedRects,
+  );
+  if (!labelRects) return null;
+  const placedClusters = parts.flatMap(({ pin, label }, index) => {
+    const rect = labelRects[index];
+    return rect ? [{ pin, label: { element: label, rect } }] : [];
+  });
+  return { clusters: placedClusters, chips };
+}
