@@ -9,7 +9,8 @@ export type LocationTextResult =
 export const MAX_LOCATION_TEXT_LENGTH = 4000;
 
 const DECIMAL = String.raw`[-+]?\d{1,3}(?:\.\d+)?`;
-const PAIR = String.raw`(?<lat>${DECIMAL})\s*,[\s+]*(?<lng>${DECIMAL})(?![\d.]|\+?[a-df-y])`;
+/** The lookahead rejects the house numbers of an address: "12, 34 High Street". */
+const PAIR = String.raw`(?<lat>${DECIMAL})\s*,[\s+]*(?<lng>${DECIMAL})(?![\d.]|[\s+]*[a-z])`;
 
 const LINK = /\b(?:https?:\/\/|geo:|maps:\/\/|www\.|(?:[a-z]+\.)+[a-z]{2,}\/)\S*/i;
 const SHORT_LINK = /goo\.gl\/|g\.co\/|share\.google\/|maps\.apple(?:\.com)?\/p\/|osm\.org\/go\//i;
