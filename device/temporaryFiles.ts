@@ -27,7 +27,7 @@ function getCanonicalUri({ uri }: File | Directory) {
 }
 
 function isTemporary(file: File) {
-  return [...listCacheDirectories(), getInboxDirectory()].some((directory) =>
+  return [Paths.cache, getInboxDirectory()].some((directory) =>
     getCanonicalUri(file).startsWith(`${getCanonicalUri(directory)}/`),
   );
 }
