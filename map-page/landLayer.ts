@@ -1,4 +1,4 @@
-import { Bounds, GridLayer, type Coords } from 'leaflet';
+import { Bounds, GridLayer, Point, type Coords } from 'leaflet';
 
 import type { MapTheme } from '@/domains/location/mapMessages';
 
@@ -16,14 +16,14 @@ let outlines: Outline[] | undefined;
 
 function decodeOutline(ring: number[]): Outline {
   const path = new Path2D();
-  const points: [number, number][] = [];
+  const points: Point[] = [];
   let x = 0;
   let y = 0;
   for (let index = 0; index < ring.length; index += 2) {
     x += ring[index] ?? 0;
     y += ring[index + 1] ?? 0;
     path.lineTo(x, y);
-    points.push([x, y]);
+    points.push(new Point(x, y));
   }
   return { path, bounds: new Bounds(points) };
 }
