@@ -5,6 +5,6 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
 config.resolver.sourceExts.push('sql');
-config.resolver.assetExts.push('fc', 'wasm');
+config.resolver.assetExts.push('tsv', 'fc', 'wasm');
 
 module.exports = config;

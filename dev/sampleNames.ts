@@ -1,0 +1,4 @@
+/** The files in dev/samples/, without their extension. */
+export const SAMPLE_NAMES = ['typical', 'edge-cases', 'large'] as const;
+
+export type SampleName = (typeof SAMPLE_NAMES)[number];
