@@ -64,6 +64,7 @@ const android: ExpoConfig['android'] = {
 
 const plugins: ExpoConfig['plugins'] = [
   './plugins/withLegacyPermissions.ts',
+  './plugins/withoutDevClient.ts',
   './plugins/withoutPushEntitlement.ts',
   './plugins/withoutTelemetry.ts',
   './plugins/withoutUnusedPermissions.ts',
