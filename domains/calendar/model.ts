@@ -1,0 +1,15 @@
+import { primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { createTimetableIdColumn } from '@/domains/timetable/model';
+
+export const calendarLinks = sqliteTable(
+  'calendar_links',
+  {
+    timetableId: createTimetableIdColumn(),
+    // No foreign key: a link outlives its session until the event is removed.
+    sessionId: text().notNull(),
+    occurrenceDate: text().notNull(),
+    systemEventId: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.timetableId, table.sessionId, table.occurrenceDate] })],
+);

@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+export const DAY_MODES = [3, 5, 7] as const;
+export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
+
+/** Each field falls back to its default on its own, so one bad value resets nothing else. */
+export const preferencesSchema = z.object({
+  dayMode: z.literal(DAY_MODES).catch(5),
+  timeAxis: z.boolean().catch(false),
+  verticalScroll: z.boolean().catch(false),
+  statusEmphasis: z.boolean().catch(true),
+  theme: z.enum(THEME_CHOICES).catch('system'),
+  showsWeather: z.boolean().catch(true),
+  showsPhoneEvents: z.boolean().catch(false),
+});
+
+export type Preferences = z.output<typeof preferencesSchema>;
+export type DayMode = Preferences['dayMode'];
+
+export const DEFAULT_PREFERENCES: Preferences = preferencesSchema.parse({});
