@@ -1,0 +1,40 @@
+import type { PropsWithChildren } from 'react';
+import { useColorScheme } from 'react-native';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useStore } from 'zustand';
+
+import { SheetHost } from '@/components/ui/SheetHost';
+import { ThemeProvider } from '@/components/ui/ThemeProvider';
+import { ToastProvider } from '@/components/ui/Toast';
+import { ClockProvider } from '@/core/clock';
+import { DatabaseContext } from '@/core/database/context';
+import { FormatterProvider } from '@/core/locale';
+import { ScheduleStoreContext } from '@/domains/schedule/hooks';
+import { PreferencesContext } from '@/domains/settings/hooks';
+
+import type { AppData } from './useStartup';
+
+export function AppProviders({ data, children }: PropsWithChildren<{ data: AppData }>) {
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const theme = useStore(data.preferencesStore, (preferences) => preferences.theme);
+
+  return (
+    <DatabaseContext value={data.database}>
+      <ScheduleStoreContext value={data.scheduleStore}>
+        <PreferencesContext value={data.preferencesStore}>
+          <ClockProvider>
+            <FormatterProvider>
+              <ThemeProvider scheme={theme === 'system' ? systemScheme : theme}>
+                <KeyboardProvider>
+                  <ToastProvider>
+                    <SheetHost>{children}</SheetHost>
+                  </ToastProvider>
+                </KeyboardProvider>
+              </ThemeProvider>
+            </FormatterProvider>
+          </ClockProvider>
+        </PreferencesContext>
+      </ScheduleStoreContext>
+    </DatabaseContext>
+  );
+}

@@ -1,0 +1,28 @@
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
+import Check from 'lucide-react-native/icons/check';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Clock from 'lucide-react-native/icons/clock';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+
+import type { StatusLabelProps } from '@/components/ui/StatusLabel';
+import type { OccurrenceVariant } from '@/domains/schedule/occurrences';
+import type { OccurrenceStatus } from '@/domains/schedule/status';
+
+export const STATUS_LABELS: Record<OccurrenceStatus, StatusLabelProps> = {
+  past: { icon: Check, label: 'Past', tone: 'muted' },
+  ongoing: { icon: CirclePlay, label: 'Ongoing', tone: 'accent' },
+  upcoming: { icon: Clock, label: 'Upcoming', tone: 'accent' },
+};
+
+export const VARIANT_LABELS: Record<OccurrenceVariant, StatusLabelProps | null> = {
+  regular: null,
+  makeUp: { icon: CalendarSync, label: 'Make-up', tone: 'warning' },
+  moved: { icon: ArrowRightLeft, label: 'Moved', tone: 'warning' },
+  roomChanged: { icon: DoorOpen, label: 'New room', tone: 'warning' },
+  extra: { icon: CirclePlus, label: 'Extra', tone: 'success' },
+  cancelled: { icon: CircleX, label: 'Cancelled', tone: 'danger' },
+  movedAway: { icon: ArrowRightLeft, label: 'Moved', tone: 'muted' },
+};

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SIZES, SPACING } from '@/tokens/layout';
+
+import type { IconComponent } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import { useIsLargeText } from './theme';
+
+export interface RowContentProps {
+  title: string;
+  subtitle?: string | null;
+  icon?: IconComponent;
+  /** A course's colour for the icon's tile. */
+  iconColor?: string;
+  /** The current setting, at the row's end. With large text it moves under the title. */
+  value?: string | null;
+  /** A status that is placed as `value` is. */
+  badge?: ReactNode;
+  isDestructive?: boolean;
+}
+
+export function describeRow({ title, subtitle, value }: RowContentProps): string {
+  return [title, subtitle, value].filter(Boolean).join(', ');
+}
+
+/** The icon and text that every kind of row shares. */
+export function RowContent(props: RowContentProps) {
+  const { title, subtitle, icon, iconColor, value, badge, isDestructive } = props;
+  const isLargeText = useIsLargeText();
+  const valueText = value ? (
+    <Text
+      variant="label"
+      font="medium"
+      tone="muted"
+      numberOfLines={2}
+      style={!isLargeText && styles.value}
+    >
+      {value}
+    </Text>
+  ) : null;
+
+  return (
+    <>
+      {icon && !isLargeText && (
+        <IconTile icon={icon} color={iconColor} tone={isDestructive ? 'danger' : 'neutral'} />
+      )}
+      <View style={styles.text}>
+        <Text font="semibold" tone={isDestructive ? 'danger' : 'text'}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" tone="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+        {isLargeText && valueText}
+        {isLargeText && badge}
+      </View>
+      {!isLargeText && valueText}
+      {!isLargeText && badge}
+    </>
+  );
+}
+
+export const rowStyles = StyleSheet.create({
+  row: {
+    minHeight: SIZES.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+  },
+});
+
+const styles = StyleSheet.create({
+  text: { flex: 1, gap: SPACING.xxs },
+  value: { maxWidth: '45%', textAlign: 'right' },
+});

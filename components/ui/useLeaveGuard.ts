@@ -1,0 +1,36 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect, useState } from 'react';
+
+import { goBack } from './navigation';
+
+export interface LeaveGuard {
+  /** Navigates without asking, after a save or a delete. */
+  leave: (navigate?: () => void) => void;
+  isLeaving: boolean;
+  /** The question to show while a navigation away from unsaved changes is held back. */
+  prompt: { discard: () => void; cancel: () => void } | null;
+}
+
+/** Holds back the header's button, Android's back button and the iOS swipe while `isDirty`. */
+export function useLeaveGuard(isDirty: boolean): LeaveGuard {
+  const navigation = useNavigation();
+  const [heldExit, setHeldExit] = useState<{ navigate: () => void } | null>(null);
+  const [approvedExit, setApprovedExit] = useState<{ navigate: () => void } | null>(null);
+
+  usePreventRemove(isDirty && !approvedExit, ({ data }) =>
+    setHeldExit({ navigate: () => navigation.dispatch(data.action) }),
+  );
+
+  // Runs after the render that lifts the guard.
+  useEffect(() => approvedExit?.navigate(), [approvedExit]);
+
+  return {
+    leave: (navigate = goBack) => setApprovedExit({ navigate }),
+    isLeaving: approvedExit !== null,
+    prompt: heldExit && {
+      discard: () => setApprovedExit(heldExit),
+      cancel: () => setHeldExit(null),
+    },
+  };
+}
