@@ -28,6 +28,8 @@ module.exports = defineConfig([
         'error',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          pathGroups: [{ pattern: '{..,../..,../../..}/**', group: 'parent', position: 'before' }],
+          distinctGroup: false,
           'newlines-between': 'always',
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
@@ -59,6 +61,8 @@ module.exports = defineConfig([
         { ignoreRestSiblings: true, argsIgnorePattern: '^_' },
       ],
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
+      // `async` without `await` turns a synchronous throw into the rejection that callers expect.
+      '@typescript-eslint/require-await': 'off',
       // Interfaces here declare plain functions in method syntax, and none of them uses `this`.
       '@typescript-eslint/unbound-method': 'off',
     },

@@ -38,7 +38,10 @@ function createRunningClock(startTime: Date) {
 }
 
 function createKeyValueStorage(storage: Storage, options: PreviewOptions): KeyValueStorage {
-  const initialItems = { [PREFERENCES_KEY]: options.appearance, ...options.storage };
+  const initialItems: Record<string, unknown> = {
+    [PREFERENCES_KEY]: options.appearance,
+    ...options.storage,
+  };
   for (const [key, value] of Object.entries(initialItems)) {
     if (value !== undefined && storage.getItem(key) === null) {
       storage.setItem(key, typeof value === 'string' ? value : JSON.stringify(value));

@@ -6,7 +6,7 @@ const LAYERS = {
   device: ['core'],
   core: [],
   tokens: [],
-  'map-page': ['domains'],
+  'map-page': ['domains', 'core'],
 };
 const DEVELOPMENT_DIRECTORIES = ['dev', 'test', 'scripts'];
 

@@ -53,6 +53,16 @@ function listControlProblems(control: Element): string[] {
   return problems.map((problem) => `${problem}: ${describeElement(control)}`);
 }
 
+/** Words are measured one by one, because the space that ends a line may hang outside its box. */
+function listWordRects(node: Text): DOMRect[] {
+  return [...node.data.matchAll(/\S+/g)].map((match) => {
+    const range = new Range();
+    range.setStart(node, match.index);
+    range.setEnd(node, match.index + match[0].length);
+    return range.getBoundingClientRect();
+  });
+}
+
 /** Text that ends in an ellipsis, or that scrolls sideways, is not clipped. */
 function isClipped(element: Element, textRect: DOMRect): boolean {
   for (const ancestor of listAncestors(element)) {
@@ -70,7 +80,7 @@ function isClipped(element: Element, textRect: DOMRect): boolean {
 function listTextProblems(element: Element): string[] {
   const isField = element.matches('input:not([type=checkbox]), textarea');
   const textNodes = [...element.childNodes].filter(
-    (node) => node instanceof Text && node.data.trim(),
+    (node): node is Text => node instanceof Text && node.data.trim() !== '',
   );
   if ((!isField && textNodes.length === 0) || !isVisible(element)) return [];
 
@@ -91,7 +101,9 @@ function listTextProblems(element: Element): string[] {
   if (ratio < MIN_CONTRAST_RATIO && !element.closest(DISABLED)) {
     problems.push(`contrast of ${ratio.toFixed(2)}`);
   }
-  if (!isField && isClipped(element, textRect)) problems.push('clipped text');
+  if (textNodes.flatMap(listWordRects).some((rect) => isClipped(element, rect))) {
+    problems.push('clipped text');
+  }
   return problems.map((problem) => `${problem}: ${describeElement(element)}`);
 }
 
