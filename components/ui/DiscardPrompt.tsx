@@ -1,7 +1,7 @@
 import { ConfirmSheet } from './ConfirmSheet';
 import type { LeaveGuard } from './useLeaveGuard';
 
-export function DiscardPrompt({ guard: { prompt } }: { guard: LeaveGuard }) {
+export function DiscardPrompt({ guard: { prompt } }: { guard: Pick<LeaveGuard, 'prompt'> }) {
   if (!prompt) return null;
   return (
     <ConfirmSheet
