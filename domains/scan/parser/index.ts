@@ -1,1 +1,2 @@
+export { parseTimetableImage } from './parseTimetableImage';
 export * from './types';

@@ -1,4 +1,4 @@
-import type { RecognizedPage } from '@/core/services/textRecognizer';
+import type { RecognizedPage, TextBox } from '@/core/services/textRecognizer';
 
 /** The longest side, in pixels, of the bitmap that the parser expects. */
 export const BITMAP_SIZE = 800;
@@ -6,19 +6,10 @@ export const BITMAP_SIZE = 800;
 /** Drafts whose confidence is below this value are flagged for review. */
 export const REVIEW_THRESHOLD = 0.6;
 
-/** A rectangle in the pixel coordinates of the recognized page. */
-export interface Box {
-  left: number;
-  top: number;
-  width: number;
-  height: number;
-}
-
-/** Row-major pixels with 8 bits per channel: red, green, blue and, with 4 channels, alpha. */
+/** Row-major pixels of 3 bytes each: red, green and blue. */
 export interface Bitmap {
   width: number;
   height: number;
-  channelCount: 3 | 4;
   data: Uint8Array;
 }
 
@@ -55,7 +46,8 @@ export interface ScanDraft {
   weeks: ScannedWeeks | null;
   /** From 0 to 1. */
   confidence: number;
-  box: Box;
+  /** The cell, in the coordinates of the recognized page. */
+  box: TextBox;
 }
 
 export interface ScannedPeriod {

@@ -1,0 +1,131 @@
+import type { Cell } from '../cells/cells';
+import { findBest, getQuantile, getShare } from '../collections';
+import {
+  convertToBox,
+  getColorDistance,
+  measureFill,
+  orientLine,
+  type Sheet,
+} from '../picture/sheet';
+import { samplePositions } from '../span';
+import { countLetters } from '../text';
+import type { ScannedWeeks } from '../types';
+import { findNameRow, readCourseName, type CourseName, type NameContext } from './courseName';
+import { readRows, type Field, type Row } from './rows';
+import { isBreak, isCourseCode } from './vocabulary';
+
+const INK_SAMPLES_PER_SIDE = 16;
+const INK_QUANTILE = 0.96;
+const MIN_CONVENTION_CELL_COUNT = 5;
+const MIN_CONVENTION_SHARE = 0.6;
+const MAX_INSTRUCTOR_WORD_COUNT = 4;
+const FIELD_LABEL =
+  /^@ ?|^(?:teacher|instructor|lecturer|faculty|venue|location|room|教师|教師|老师|教室|地点) ?: ?/i;
+
+export interface CellFields {
+  cell: Cell;
+  text: string;
+  name: CourseName;
+  classroom: string | null;
+  instructor: string | null;
+  weeks: ScannedWeeks | null;
+}
+
+function createNameContext(
+  sheet: Sheet,
+  cell: Cell,
+  rows: readonly Row[],
+): Pick<NameContext, 'wrapWidth' | 'measureInk'> {
+  const { left, width } = convertToBox(cell, sheet.orientation);
+  const padding = Math.min(
+    sheet.textHeight,
+    ...rows.flatMap(({ box }) => [box.left - left, left + width - box.left - box.width]),
+  );
+  const fill = measureFill(sheet, cell);
+  return {
+    wrapWidth: width - 2 * Math.max(padding, 0) - sheet.textHeight / 2,
+    measureInk(row) {
+      const region = orientLine(row, sheet.orientation);
+      const distances = samplePositions(region.across, INK_SAMPLES_PER_SIDE).flatMap((across) =>
+        samplePositions(region.along, INK_SAMPLES_PER_SIDE).map((along) =>
+          getColorDistance(sheet.getColor(across, along), fill),
+        ),
+      );
+      return getQuantile(distances, INK_QUANTILE);
+    },
+  };
+}
+
+/** Some tables print the room or the teacher above every name. */
+function findUsualNameIndex(rowLists: readonly Row[][], rowCount: number): number | null {
+  const indexes = rowLists
+    .filter((rows) => rows.length === rowCount)
+    .map((rows) => rows.findIndex((row) => row === findNameRow(rows, null)));
+  const getIndexShare = (index: number) => getShare(indexes, (other) => other === index);
+  const index = findBest([...new Set(indexes)], getIndexShare) ?? -1;
+  const isUsual =
+    indexes.length >= MIN_CONVENTION_CELL_COUNT && getIndexShare(index) >= MIN_CONVENTION_SHARE;
+  return isUsual && index >= 0 ? index : null;
+}
+
+/** A room wraps in narrow cells, as "@逸" above "B-207". */
+function readClassroom(details: readonly Field[]): string | null {
+  const markedIndex = details.findIndex(({ text }) => text.startsWith('@'));
+  if (markedIndex < 0) {
+    return (
+      details.find(({ kind }) => kind === 'room')?.text ??
+      details.find(({ kind }) => kind === 'code')?.text ??
+      null
+    );
+  }
+  const [marked, next] = details.slice(markedIndex);
+  const isWrapped = marked && next && !/\d/.test(marked.text) && /\d/.test(next.text);
+  return isWrapped ? marked.text + next.text : (marked?.text ?? null);
+}
+
+function readInstructor(details: readonly Field[]): string | null {
+  const isPlainName = ({ kind, text }: Field) =>
+    kind === 'text' &&
+    !/[\d(]|^[a-z]/.test(text) &&
+    countLetters(text) >= 2 &&
+    text.split(' ').length <= MAX_INSTRUCTOR_WORD_COUNT;
+  return (details.find(({ kind }) => kind === 'person') ?? details.find(isPlainName))?.text ?? null;
+}
+
+function readWeeks(rows: readonly Row[]): ScannedWeeks | null {
+  const numbers = rows.find(({ weeks }) => weeks?.numbers)?.weeks?.numbers ?? null;
+  const parity = rows.find(({ weeks }) => weeks?.parity)?.weeks?.parity ?? null;
+  return numbers || parity ? { numbers, parity } : null;
+}
+
+/** Reads the fields of every cell. Breaks and cells without a name are left out. */
+export function readCellFields(sheet: Sheet, cells: readonly Cell[]): CellFields[] {
+  const rowLists = cells.map(({ lines }) => readRows(lines));
+  const usesCourseCodes =
+    getShare(rowLists, (rows) => isCourseCode(rows[0]?.fields[0]?.text ?? '')) >= 0.5;
+  const rowCounts = new Set(rowLists.map((rows) => rows.length));
+  const nameIndexes = new Map(
+    [...rowCounts].map((count) => [count, findUsualNameIndex(rowLists, count)]),
+  );
+
+  return cells.flatMap((cell, index) => {
+    const rows = rowLists[index] ?? [];
+    const text = rows.map((row) => row.text).join('\n');
+    const rowIndex = nameIndexes.get(rows.length) ?? null;
+    const name = readCourseName(rows, {
+      ...createNameContext(sheet, cell, rows),
+      rowIndex,
+      usesCourseCodes,
+    });
+    if (!name || name.text === '' || isBreak(name.text) || isBreak(text)) return [];
+    const details = rows.flatMap((row) => row.fields.slice(name.rows.includes(row) ? 1 : 0));
+    return {
+      cell,
+      text,
+      name,
+      classroom: readClassroom(details)?.replace(FIELD_LABEL, '') || null,
+      instructor: readInstructor(details)?.replace(FIELD_LABEL, '') || null,
+      weeks: readWeeks(rows),
+    };
+  });
+}

@@ -1,0 +1,97 @@
+import type { TimeAxis } from '../axis/slots';
+import { getShare } from '../collections';
+import { ALPHABET_RANGES, CJK_RANGES, countLetters, foldText, getSimilarity } from '../text';
+import type { Session } from './sessions';
+
+const BASE_CONFIDENCE = 0.97;
+const MAX_MISALIGNMENT = 0.6;
+const MAX_SESSION_MINUTES = 5 * 60;
+const MAX_NAME_LENGTH = 60;
+const MIN_VARIANT_SIMILARITY = 0.7;
+/** When this share of the cells is badly placed, the axis was probably misread for all. */
+const MAX_MISPLACED_SHARE = 0.4;
+const UNUSUAL_CHARACTER = new RegExp(
+  `[^${ALPHABET_RANGES}${CJK_RANGES}\\d ()[\\]&/+#.,:'’、・Ⅰ-Ⅻ-]`,
+);
+
+interface Evidence {
+  session: Session;
+  sessions: readonly Session[];
+  axis: TimeAxis | null;
+}
+
+interface Doubt {
+  /** Multiplies the confidence. A factor below 0.6 flags a draft by itself. */
+  factor: number;
+  applies(evidence: Evidence): boolean;
+}
+
+function isMisplaced({ misalignment, hasOwnTimes }: Session): boolean {
+  return misalignment > MAX_MISALIGNMENT && !hasOwnTimes;
+}
+
+function countSameNames({ session, sessions }: Evidence): number {
+  const name = foldText(session.name.text);
+  return sessions.filter((other) => foldText(other.name.text) === name).length;
+}
+
+const DOUBTS: Record<string, Doubt> = {
+  inferredWeekday: { factor: 0.85, applies: ({ session }) => session.cell.band.header.isInferred },
+  inferredPeriod: {
+    factor: 0.9,
+    applies: ({ session }) => session.slots.some((slot) => slot.isInferred),
+  },
+  unlabeledAxis: {
+    factor: 0.55,
+    applies: ({ axis, session }) => axis?.kind === 'unlabeled' && !session.hasOwnTimes,
+  },
+  noOutline: {
+    factor: 0.7,
+    applies: ({ session }) => !session.cell.isOutlined && !session.hasOwnTimes,
+  },
+  misplaced: { factor: 0.55, applies: ({ session }) => isMisplaced(session) },
+  misplacedTable: {
+    factor: 0.6,
+    applies: ({ sessions }) => getShare(sessions, isMisplaced) > MAX_MISPLACED_SHARE,
+  },
+  longSession: {
+    factor: 0.6,
+    applies: ({ session: { start, end, hasOwnTimes } }) =>
+      !hasOwnTimes && start !== null && end !== null && end - start > MAX_SESSION_MINUTES,
+  },
+  ambiguousName: { factor: 0.58, applies: ({ session }) => session.name.isAmbiguous },
+  truncatedName: { factor: 0.55, applies: ({ session }) => /\.\.|…/.test(session.name.text) },
+  unusualName: {
+    factor: 0.5,
+    applies: ({ session: { name } }) =>
+      UNUSUAL_CHARACTER.test(name.text) ||
+      name.text.length > MAX_NAME_LENGTH ||
+      name.text.split('(').length !== name.text.split(')').length,
+  },
+  uniqueName: { factor: 0.92, applies: (evidence) => countSameNames(evidence) === 1 },
+  uniqueShortName: {
+    factor: 0.64,
+    applies: (evidence) =>
+      countLetters(evidence.session.name.text) <= 2 && countSameNames(evidence) === 1,
+  },
+  misspelledName: {
+    factor: 0.64,
+    applies: (evidence) =>
+      countSameNames(evidence) === 1 &&
+      evidence.sessions.some(
+        (other) =>
+          other !== evidence.session &&
+          other.name.text.replace(/\D/g, '') === evidence.session.name.text.replace(/\D/g, '') &&
+          getSimilarity(other.name.text, evidence.session.name.text) >= MIN_VARIANT_SIMILARITY,
+      ),
+  },
+};
+
+/** Recognition reports no confidence, so it is computed from the doubts that apply to a session. */
+export function computeConfidence(evidence: Evidence): number {
+  const confidence = Object.values(DOUBTS).reduce(
+    (product, doubt) => (doubt.applies(evidence) ? product * doubt.factor : product),
+    BASE_CONFIDENCE,
+  );
+  return Math.round(confidence * 100) / 100;
+}

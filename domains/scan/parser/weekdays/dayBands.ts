@@ -1,0 +1,86 @@
+import { findBest, getMedian, listAdjacentPairs } from '../collections';
+import { findEdges, type Edge } from '../picture/edges';
+import type { Sheet } from '../picture/sheet';
+import { getCenter, getLength, samplePositions, uniteSpans, type Span } from '../span';
+import type { DayHeader } from './missingHeaders';
+
+const BODY_SAMPLE_COUNT = 64;
+const HEADER_SAMPLE_COUNT = 12;
+/** Caps each sample, so that a long faint ruling outweighs a short strong one. */
+const MAX_CONTRAST = 16;
+const TEXT_PENALTY = 16;
+/** Penalties for lying one day's width away from the expected position. */
+const INNER_DISTANCE_PENALTY = 6;
+const OUTER_DISTANCE_PENALTY = 20;
+
+/** The column or row of one weekday. */
+export interface DayBand {
+  header: DayHeader;
+  across: Span;
+  edges: Edge[];
+}
+
+/** High on a ruling or a block's side, and low on text. */
+function measureBorder(sheet: Sheet, across: number, alongPositions: readonly number[]): number {
+  let total = 0;
+  for (const along of alongPositions) {
+    total += sheet.isText(across, along)
+      ? -TEXT_PENALTY
+      : Math.min(sheet.getContrast.across(across, along), MAX_CONTRAST);
+  }
+  return total / alongPositions.length;
+}
+
+/** Divides the sheet into one band per header, in `across` order. */
+export function findDayBands(sheet: Sheet, headers: readonly DayHeader[]): DayBand[] {
+  const headerSpan = uniteSpans(headers.map(({ along }) => along));
+  const textEnd = Math.max(...sheet.lines.map(({ along }) => along.end));
+  const alongPositions = [
+    ...samplePositions(headerSpan, HEADER_SAMPLE_COUNT),
+    ...samplePositions({ start: headerSpan.end, end: textEnd }, BODY_SAMPLE_COUNT),
+  ];
+  const pairs = listAdjacentPairs(headers.map(({ across }) => across));
+  const pitch = getMedian(pairs.map(([first, second]) => getCenter(second) - getCenter(first)));
+
+  const findBorder = (range: Span, expectedPositions: number[], penalty: number) => {
+    const visible = {
+      start: Math.max(range.start, 1),
+      end: Math.min(range.end, sheet.across.end - 1),
+    };
+    const getScore = (position: number) => {
+      const offsets = expectedPositions.map((expected) => Math.abs(position - expected));
+      return (
+        measureBorder(sheet, position, alongPositions) - (penalty * Math.min(...offsets)) / pitch
+      );
+    };
+    return findBest(samplePositions(visible, Infinity), getScore) ?? getCenter(visible);
+  };
+  const borders = pairs.map(([first, second]) =>
+    findBorder(
+      { start: first.end, end: second.start },
+      [(getCenter(first) + getCenter(second)) / 2],
+      INNER_DISTANCE_PENALTY,
+    ),
+  );
+
+  // An outer band is either as wide as the others or symmetric around its header.
+  const findOuterBorder = (header: Span, innerBorder: number, sign: 1 | -1) => {
+    const expected = [innerBorder + sign * pitch, 2 * getCenter(header) - innerBorder];
+    const near = sign === 1 ? header.end : header.start;
+    const reach = Math.max(...expected.map((position) => sign * (position - near))) + pitch / 2;
+    const range =
+      sign === 1 ? { start: near, end: near + reach } : { start: near - reach, end: near };
+    return findBorder(range, expected, OUTER_DISTANCE_PENALTY);
+  };
+  return headers
+    .map((header, index) => {
+      const [before, after] = [borders[index - 1], borders[index]];
+      const across = {
+        start: before ?? findOuterBorder(header.across, after ?? header.across.end, -1),
+        end: after ?? findOuterBorder(header.across, before ?? header.across.start, 1),
+      };
+      return { header, across };
+    })
+    .filter(({ across }) => getLength(across) > 0)
+    .map((band) => ({ ...band, edges: findEdges(sheet, band.across) }));
+}
