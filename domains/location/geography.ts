@@ -1,5 +1,7 @@
 import type { Coordinates } from '@/core/services/deviceLocation';
 
+import type { Place } from './schema';
+
 const EARTH_RADIUS_M = 6_371_000;
 
 /** Two taps on one building, or its entrances, are this close to each other. */
@@ -39,4 +41,8 @@ export function formatCoordinates({ lat, lng }: Coordinates): string {
 export function formatDistance(distanceM: number): string {
   if (distanceM < 995) return `${Math.round(distanceM / 10) * 10} m`;
   return `${Number((distanceM / 1000).toFixed(distanceM < 10_000 ? 1 : 0))} km`;
+}
+
+export function formatPlace(place: Place): string {
+  return place.placeName ?? formatCoordinates(place);
 }

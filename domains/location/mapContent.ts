@@ -4,19 +4,32 @@ import { joinDetails } from '@/core/text';
 import type { Course } from '@/domains/course/schema';
 
 import { type Building, type CourseRooms, groupByBuilding } from './buildings';
+import { isSameBuilding } from './geography';
 import type { MapCamera, MapContent, MapEntry, MapLeg, MapPin } from './mapMessages';
 import type { Stop } from './route';
+import type { Place } from './schema';
+import type { Town } from './townList';
 import { formatWalkChip, getClassGap } from './walking';
 
 /** Shows about 300 m across a phone. */
-export const BUILDING_ZOOM = 17;
+const BUILDING_ZOOM = 17;
+const PICKER_ZOOM = 16;
+const TOWN_ZOOM = 14;
+
+/** Where the picker's map opens. With neither field, it shows the buildings in use. */
+export interface PickerStart {
+  /** Selected from the start. */
+  place?: Place;
+  /** Only centres the map, so that nobody navigates to a town centre by accident. */
+  town?: Town;
+}
 
 function createEntry({ id, name, color }: Course, detail: string): MapEntry {
   return { courseId: id, title: name, detail, color };
 }
 
 /** A camera that moves only when the set of positions changes. */
-export function createCamera(positions: Coordinates[], maxZoom = BUILDING_ZOOM): MapCamera {
+function createCamera(positions: Coordinates[], maxZoom = BUILDING_ZOOM): MapCamera {
   const points = positions.map(({ lat, lng }) => ({ lat, lng }));
   return { key: JSON.stringify(points), points, maxZoom };
 }
@@ -56,14 +69,22 @@ export function createCoursesContent(buildings: Building<CourseRooms>[]): MapCon
   return { pins, legs: [], camera: createCamera(pins) };
 }
 
-/** One row per building, under its name: the picker's points of reference. */
-export function listReferencePins(buildings: Building<CourseRooms>[]): MapPin[] {
-  return buildings.map(({ place, members }) => ({
-    lat: place.lat,
-    lng: place.lng,
-    stopNumbers: [],
-    entries: members
-      .slice(0, 1)
-      .map(({ course }) => ({ ...createEntry(course, ''), title: place.placeName ?? course.name })),
-  }));
+/** The other buildings are drawn as points of reference, each under its name. */
+export function createPickerContent(
+  { place, town }: PickerStart,
+  buildings: Building<CourseRooms>[],
+  selection: Coordinates | null,
+): MapContent {
+  const pins = buildings
+    .filter((building) => !selection || !isSameBuilding(building.place, selection))
+    .map(({ place: { lat, lng, placeName }, members }): MapPin => {
+      const entries = members
+        .slice(0, 1)
+        .map(({ course }) => ({ ...createEntry(course, ''), title: placeName ?? course.name }));
+      return { lat, lng, stopNumbers: [], entries };
+    });
+  const camera = town
+    ? createCamera([town], TOWN_ZOOM)
+    : createCamera(place ? [place] : buildings.map((building) => building.place), PICKER_ZOOM);
+  return { pins, legs: [], camera, picker: { selection, landmark: town ?? null } };
 }

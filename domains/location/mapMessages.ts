@@ -1,6 +1,8 @@
+import { z } from 'zod';
+
 import type { Coordinates } from '@/core/services/deviceLocation';
 
-/** One line pair in a pin's label. */
+/** One row of a pin's label. */
 export interface MapEntry {
   courseId: string;
   title: string;
@@ -65,7 +67,11 @@ export interface MapScene extends MapContent {
   theme: MapTheme;
 }
 
-export type MapPageMessage =
-  | { type: 'ready' }
-  | { type: 'coursesPressed'; courseIds: string[] }
-  | ({ type: 'positionPressed' } & Coordinates);
+export const mapPageMessageSchema = z.discriminatedUnion('type', [
+  /** Sent once per load, so also after the page's process has died and restarted. */
+  z.object({ type: z.literal('ready') }),
+  z.object({ type: z.literal('coursesPressed'), courseIds: z.array(z.string()) }),
+  z.object({ type: z.literal('positionPressed'), lat: z.number(), lng: z.number() }),
+]);
+
+export type MapPageMessage = z.infer<typeof mapPageMessageSchema>;

@@ -12,7 +12,7 @@ const DECIMAL = String.raw`[-+]?\d{1,3}(?:\.\d+)?`;
 /** The lookahead rejects the house numbers of an address: "12, 34 High Street". */
 const PAIR = String.raw`(?<lat>${DECIMAL})\s*,[\s+]*(?<lng>${DECIMAL})(?![\d.]|[\s+]*[a-z])`;
 
-const LINK = /\b(?:https?:\/\/|geo:|maps:\/\/|www\.|(?:[a-z]+\.)+[a-z]{2,}\/)\S*/i;
+const LINK = /\b(?:https?:\/\/|geo:|maps:\/\/|www\.|(?:[a-z]{1,20}\.){1,3}[a-z]{2,6}\/)\S*/i;
 const SHORT_LINK = /goo\.gl\/|g\.co\/|share\.google\/|maps\.apple(?:\.com)?\/p\/|osm\.org\/go\//i;
 
 /** In order of preference: a link's marker comes before the centre of its view. */

@@ -25,7 +25,7 @@ const BASE_LETTERS: Record<string, string> = {
 };
 
 /** Makes "St. John's", "saint johns" and "St John’s" equal. */
-function createSearchKey(text: string): string {
+export function createSearchKey(text: string): string {
   return text
     .toLowerCase()
     .normalize('NFD')

@@ -3,7 +3,9 @@ import { useEffect, useState } from 'react';
 import { useServices } from '@/core/services/context';
 
 export type AssetText =
-  { status: 'loading' } | { status: 'loaded'; text: string } | { status: 'failed'; retry(): void };
+  | { status: 'loading' }
+  | { status: 'loaded'; text: string }
+  | { status: 'failed'; retry: () => void };
 
 /** Reads a bundled asset when its user mounts, so that it costs nothing at start-up. */
 export function useAssetText(moduleId: number): AssetText {

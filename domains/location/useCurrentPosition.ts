@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useServices } from '@/core/services/context';
 import type { Coordinates } from '@/core/services/deviceLocation';
@@ -8,23 +8,33 @@ export type LocatingStatus = 'idle' | 'locating' | 'denied' | 'unavailable' | 'i
 
 const MAX_ACCURACY_M = 200;
 
-/** Asks for the location permission if needed, and then for a precise position. */
-export function useCurrentPosition() {
+/** `findPosition` asks for the permission if needed. A fix that arrives after unmounting is dropped. */
+export function useCurrentPosition(onFound: (position: Coordinates) => void) {
   const { location } = useServices();
   const [status, setStatus] = useState<LocatingStatus>('idle');
+  const handleFound = useEffectEvent(onFound);
 
-  async function findPosition(): Promise<Coordinates | null> {
-    setStatus('locating');
-    await location.requestPermission();
-    const position = await location.getPosition('precise');
-    if (position.status !== 'found') {
-      setStatus(position.status);
-      return null;
-    }
-    const isPrecise = (position.accuracyMeters ?? 0) <= MAX_ACCURACY_M;
-    setStatus(isPrecise ? 'idle' : 'imprecise');
-    return isPrecise ? position.coordinates : null;
-  }
+  useEffect(() => {
+    if (status !== 'locating') return;
+    let isCancelled = false;
+    void location
+      .requestPermission()
+      .then(() => location.getPosition('precise'))
+      .then((position) => {
+        if (isCancelled) return;
+        if (position.status !== 'found') {
+          setStatus(position.status);
+        } else if ((position.accuracyMeters ?? 0) > MAX_ACCURACY_M) {
+          setStatus('imprecise');
+        } else {
+          setStatus('idle');
+          handleFound(position.coordinates);
+        }
+      });
+    return () => {
+      isCancelled = true;
+    };
+  }, [status, location]);
 
-  return { status, findPosition };
+  return { status, findPosition: () => setStatus('locating') };
 }

@@ -1,4 +1,4 @@
-import { millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
 import type { WeatherHour } from '@/core/services/weatherSource';
 
@@ -20,6 +20,11 @@ function listHoursBetween(hours: WeatherHour[], startMs: number, endMs: number):
 /** The current hour and the later ones. */
 export function listRemainingHours(hours: WeatherHour[], now: Date): WeatherHour[] {
   return listHoursBetween(hours, now.getTime(), Infinity);
+}
+
+/** Advice for a class that is days away would be of no use today. */
+export function isTravelSoon(classStart: Date, now: Date): boolean {
+  return classStart.getTime() - now.getTime() < millisecondsInDay;
 }
 
 /**

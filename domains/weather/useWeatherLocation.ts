@@ -14,9 +14,9 @@ interface DeviceReading {
 
 export interface WeatherLocation {
   coordinates: Coordinates | null;
-  /** The location permission, when nothing but the phone can give a location. */
-  missingPermission: Exclude<PermissionState, 'granted'> | null;
-  requestPermission(): Promise<void>;
+  /** Only the phone could give a location, and the student has not been asked yet. */
+  canRequestPermission: boolean;
+  requestPermission: () => Promise<void>;
 }
 
 /**
@@ -49,10 +49,9 @@ export function useWeatherLocation(nextClass: Occurrence | null): WeatherLocatio
   }
 
   if (classPlace || !device) {
-    return { coordinates: classPlace, missingPermission: null, requestPermission };
+    return { coordinates: classPlace, canRequestPermission: false, requestPermission };
   }
   const coordinates = device.coordinates ?? listCourseBuildings(schedule)[0]?.place ?? null;
-  const missingPermission =
-    coordinates || device.permission === 'granted' ? null : device.permission;
-  return { coordinates, missingPermission, requestPermission };
+  const canRequestPermission = !coordinates && device.permission === 'undetermined';
+  return { coordinates, canRequestPermission, requestPermission };
 }

@@ -1,0 +1,50 @@
+import { type PropsWithChildren, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { MapContent } from '@/domains/location/mapMessages';
+import { useSchedule } from '@/domains/schedule/hooks';
+import { SCREEN_INSET, SIZES, SPACING } from '@/tokens/layout';
+
+import { CourseChoiceSheet } from './CourseChoiceSheet';
+import { MapCanvas } from './MapCanvas';
+import { openCourse } from './openCourse';
+
+/** A map whose pins open their courses. The children are a line under it. */
+export function CourseMap({ content, children }: PropsWithChildren<{ content: MapContent }>) {
+  const { courses } = useSchedule();
+  const [choiceIds, setChoiceIds] = useState<string[] | null>(null);
+
+  function handleCoursesPress(courseIds: string[]) {
+    const [onlyId] = courseIds;
+    if (onlyId && courseIds.length === 1) openCourse(onlyId);
+    else setChoiceIds(courseIds);
+  }
+
+  return (
+    <>
+      <MapCanvas
+        content={content}
+        accessibilityLabel="Map of your classes"
+        onCoursesPress={handleCoursesPress}
+      />
+      <View style={styles.footer}>{children}</View>
+      {choiceIds && (
+        <CourseChoiceSheet
+          courses={courses.filter(({ id }) => choiceIds.includes(id))}
+          onClose={() => setChoiceIds(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SCREEN_INSET,
+  },
+});

@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function openCourse(id: string): void {
+  router.push({ pathname: '/course/[id]', params: { id } });
+}
