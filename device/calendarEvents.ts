@@ -5,6 +5,12 @@ import { Platform } from 'react-native';
 
 import type { CalendarEvent, TimeRange } from '@/core/services/systemCalendar';
 
+/** Both platforms return null for text that the library types as a string. */
+type NativeEvent = Omit<ExpoCalendarEvent, 'title' | 'notes'> & {
+  title: string | null;
+  notes: string | null;
+};
+
 function toLocalMidnight(utcMidnight: Date) {
   return new Date(
     utcMidnight.getUTCFullYear(),
@@ -21,13 +27,12 @@ function normalizeAllDayRange({ start, end }: TimeRange): TimeRange {
   return { start: startOfDay(start), end: addDays(startOfDay(lastInstant), 1) };
 }
 
-export function toCalendarEvent(event: ExpoCalendarEvent): CalendarEvent {
+export function toCalendarEvent(event: NativeEvent): CalendarEvent {
   const range = { start: new Date(event.startDate), end: new Date(event.endDate) };
   const isAllDay = event.allDay;
   return {
     id: event.id,
     calendarId: event.calendarId,
-    // Both platforms return null for text that the library types as a string.
     title: event.title ?? '',
     notes: event.notes ?? '',
     location: event.location || null,

@@ -45,10 +45,10 @@ export function createNotifier(storage: KeyValueStorage): Notifier {
     async requestPermission() {
       // Android 13 shows no prompt until the app has a channel.
       await ensureStylesRegistered();
-      const { status } = await Notifications.requestPermissionsAsync({
+      const { status, granted } = await Notifications.requestPermissionsAsync({
         ios: { allowAlert: true, allowSound: true },
       });
-      if (status !== 'granted') await storage.setItem(PROMPTED_KEY, 'true');
+      if (!granted) await storage.setItem(PROMPTED_KEY, 'true');
       return status;
     },
 

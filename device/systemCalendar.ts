@@ -15,17 +15,21 @@ function listCalendars() {
   return Calendar.getCalendars(Calendar.EntityTypes.EVENT);
 }
 
+function listSources(sourceType: string) {
+  return Calendar.getSourcesSync().filter(({ type }) => type === sourceType);
+}
+
 /**
  * iCloud comes first because iOS hides local calendars while it is on. The default source is not
  * used, because a Google account refuses new calendars.
  */
 async function createIosCalendar(title: string, color: string) {
-  const sources = Calendar.getSourcesSync();
+  const accountSources = listSources(Calendar.SourceType.CALDAV);
   const candidates = [
-    ...sources.filter(({ type, name }) => type === Calendar.SourceType.CALDAV && name === 'iCloud'),
-    ...sources.filter(({ type }) => type === Calendar.SourceType.LOCAL),
+    ...accountSources.filter(({ name }) => name === 'iCloud'),
+    ...listSources(Calendar.SourceType.LOCAL),
     // An iCloud account that the student has renamed.
-    ...sources.filter(({ type, name }) => type === Calendar.SourceType.CALDAV && name !== 'iCloud'),
+    ...accountSources.filter(({ name }) => name !== 'iCloud'),
   ];
   let lastError: unknown;
   for (const source of candidates) {

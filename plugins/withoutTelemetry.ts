@@ -54,15 +54,12 @@ const withoutAndroidTelemetry: ConfigPlugin = (config) =>
 
 const withoutIosTelemetry: ConfigPlugin = (config) =>
   withInfoPlist(config, (modConfig) => {
-    const pinnedDomains = TRANSPORT_HOSTS.map((host) => [
-      host,
-      { NSIncludesSubdomains: true, NSPinnedLeafIdentities: [UNMATCHABLE_PIN] },
-    ]);
+    const pinning = { NSIncludesSubdomains: true, NSPinnedLeafIdentities: [UNMATCHABLE_PIN] };
     modConfig.modResults.NSAppTransportSecurity = {
       NSAllowsArbitraryLoads: false,
       // A development build loads its bundle from the local network.
       NSAllowsLocalNetworking: true,
-      NSPinnedDomains: Object.fromEntries(pinnedDomains),
+      NSPinnedDomains: Object.fromEntries(TRANSPORT_HOSTS.map((host) => [host, pinning])),
     };
     return modConfig;
   });
