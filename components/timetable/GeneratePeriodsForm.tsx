@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { z } from 'zod';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { TimeRow } from '@/components/ui/DateTimeRows';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { StepperRow } from '@/components/ui/StepperRow';
+import { MAX_ROW_COUNTS } from '@/core/limits';
+import {
+  generatePeriodTimes,
+  inferPeriodPattern,
+  type PeriodPattern,
+  periodPatternSchema,
+} from '@/domains/timetable/periodPattern';
+import { findPeriodIssue, type PeriodTimes } from '@/domains/timetable/schema';
+
+import { BreakRow, DurationRow } from './MinuteRows';
+import { PeriodPreview } from './PeriodPreview';
+
+interface GeneratePeriodsFormProps {
+  /** The periods that the form starts from. */
+  periods: readonly PeriodTimes[];
+  /** Why the caller cannot take the generated periods, if it cannot. */
+  findRefusal?: (periods: PeriodTimes[]) => string | null;
+  onSubmit: (periods: PeriodTimes[]) => void;
+}
+
+/** The content of a sheet that fills the day with equal periods. */
+export function GeneratePeriodsForm({ periods, findRefusal, onSubmit }: GeneratePeriodsFormProps) {
+  const [pattern, setPattern] = useState(() => inferPeriodPattern(periods));
+  const { error } = periodPatternSchema.safeParse(pattern);
+  const errors = error ? z.flattenError(error).fieldErrors : {};
+  const generated = error ? null : generatePeriodTimes(pattern);
+  const refusal = generated && (findPeriodIssue(generated)?.message ?? findRefusal?.(generated));
+  const validPeriods = refusal ? null : generated;
+
+  function bindField<Name extends keyof PeriodPattern>(name: Name) {
+    return {
+      value: pattern[name],
+      onChange: (value: PeriodPattern[Name]) => setPattern({ ...pattern, [name]: value }),
+      error: errors[name]?.[0],
+    };
+  }
+
+  return (
+    <>
+      <ListGroup>
+        <TimeRow label="First start" {...bindField('start')} />
+        <StepperRow label="Periods" min={1} max={MAX_ROW_COUNTS.periods} {...bindField('count')} />
+        <DurationRow {...bindField('durationMin')} />
+        <BreakRow {...bindField('breakAfterMin')} />
+      </ListGroup>
+      {refusal ? <Banner tone="danger" title={refusal} /> : null}
+      {validPeriods && <PeriodPreview periods={validPeriods} />}
+      <Button
+        label="Use these periods"
+        isDisabled={!validPeriods}
+        onPress={() => validPeriods && onSubmit(validPeriods)}
+      />
+    </>
+  );
+}
