@@ -63,6 +63,7 @@ const android: ExpoConfig['android'] = {
 };
 
 const plugins: ExpoConfig['plugins'] = [
+  ['./plugins/withAndroidAccentColor.ts', ACCENT],
   './plugins/withLegacyPermissions.ts',
   './plugins/withoutDevClient.ts',
   './plugins/withoutPushEntitlement.ts',
@@ -110,18 +111,6 @@ const plugins: ExpoConfig['plugins'] = [
       locationAlwaysPermission: false,
       locationAlwaysAndWhenInUsePermission: false,
       motionUsagePermission: false,
-    },
-  ],
-  [
-    '@react-native-community/datetimepicker',
-    {
-      android: {
-        datePicker: { colorAccent: ACCENT },
-        timePicker: {
-          headerBackground: { light: ACCENT.light, dark: ACCENT.light },
-          numbersSelectorColor: ACCENT,
-        },
-      },
     },
   ],
 ];
