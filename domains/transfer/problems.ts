@@ -1,0 +1,43 @@
+import type { FileProblem } from './parseResult';
+
+const MAX_FILE_MEGABYTES = 20;
+export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
+
+export const PROBLEMS = {
+  unreadable: {
+    title: 'Couldn’t open this file',
+    message: 'If it’s in a cloud drive, download it to your phone first, then try again.',
+  },
+  fileTooLarge: {
+    title: 'This file is too large',
+    message: `Termbell opens timetable files of up to ${MAX_FILE_MEGABYTES} MB.`,
+  },
+  empty: {
+    title: 'This file is empty',
+    message: 'It may not have finished downloading. Download it again, or ask for a new copy.',
+  },
+  notUtf8: {
+    title: 'Couldn’t read this file',
+    message: 'It isn’t a timetable file, or it was saved in a text encoding other than UTF-8.',
+  },
+  notTimetable: {
+    title: 'Not a timetable file',
+    message: 'Choose a .fc file from Termbell, or an .ics calendar from your university.',
+  },
+  cutOff: {
+    title: 'This file is cut off or damaged',
+    message: 'It may not have finished downloading. Download it again, or ask for a new copy.',
+  },
+  unsupportedVersion: {
+    title: 'Unsupported file version',
+    message: 'This version of Termbell can’t open it. Update the app, then try again.',
+  },
+} satisfies Record<string, FileProblem>;
+
+export function createLimitProblem(message: string): FileProblem {
+  return { title: 'This timetable is too large', message };
+}
+
+export function createContentProblem(message: string): FileProblem {
+  return { title: 'This timetable has a mistake', message };
+}
