@@ -1,14 +1,14 @@
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/tokens/layout';
 
 import { Text } from './Text';
+import { useColors } from './theme';
 
 export function LoadingState({ label }: { label: string }) {
   return (
     <View style={styles.state}>
-      <ActivityIndicator aria-label={label} size={32} />
+      <ActivityIndicator aria-label={label} size="large" color={useColors().accent} />
       <Text tone="muted" isCentered>
         {label}
       </Text>
