@@ -21,8 +21,8 @@ export interface PreviewServer {
 
 export function runExpoExport(projectDirectory: string, exportArguments: string[]): void {
   const cliPath = require.resolve('expo/bin/cli');
-  execFileSync(process.execPath, [cliPath, 'export', projectDirectory, ...exportArguments], {
-    cwd: ROOT_DIRECTORY,
+  execFileSync(process.execPath, [cliPath, 'export', ...exportArguments], {
+    cwd: path.join(ROOT_DIRECTORY, projectDirectory),
     stdio: ['ignore', 'ignore', 'inherit'],
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
@@ -32,7 +32,7 @@ export function runExpoExport(projectDirectory: string, exportArguments: string[
 export async function startPreviewServer(): Promise<PreviewServer> {
   console.log('Exporting the browser preview, which takes minutes on a cold cache');
   copyOcrAssets();
-  runExpoExport('dev', ['--platform', 'web', '--dev']);
+  runExpoExport('dev', ['--platform', 'web', '--dev', '--no-minify']);
 
   const outputDirectory = path.join(ROOT_DIRECTORY, 'dev', 'dist');
   const server = createServer((request, response) => {

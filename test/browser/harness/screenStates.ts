@@ -1,5 +1,4 @@
 import { listAccessibilityProblems } from '@/scripts/preview/accessibility';
-import { QUICK_VARIANT_NAMES } from '@/scripts/preview/variants';
 import {
   enterState,
   getStatesPath,
@@ -7,9 +6,10 @@ import {
   listUnexpectedProblems,
 } from '@/scripts/screenshots/state';
 
-import { createPreview } from './harness';
+import { createPreview } from './index';
 
-describe.each(QUICK_VARIANT_NAMES)('%s', (variantName) => {
+/** Declares a test for every screen state. Each variant has its own file, to run in parallel. */
+export function describeScreenStates(variantName: string) {
   describe.each(listFeatures())('%s', (feature) => {
     const { states } = jest.requireActual(getStatesPath(feature));
 
@@ -22,4 +22,4 @@ describe.each(QUICK_VARIANT_NAMES)('%s', (variantName) => {
       expect(listUnexpectedProblems(preview, state)).toEqual([]);
     });
   });
-});
+}

@@ -1,0 +1,3 @@
+import { describeScreenStates } from './harness/screenStates';
+
+describeScreenStates('dark-360-x2');

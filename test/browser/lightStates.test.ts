@@ -1,0 +1,3 @@
+import { describeScreenStates } from './harness/screenStates';
+
+describeScreenStates('light-390');
