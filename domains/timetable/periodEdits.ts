@@ -1,5 +1,5 @@
 import { indexById } from '@/core/collections';
-import { type ClockTime, MINUTES_PER_DAY, toClockTime } from '@/core/dates';
+import { MINUTES_PER_DAY, toClockTime } from '@/core/dates';
 import type { Course, Session } from '@/domains/course/schema';
 import { fitTimesToPeriods, getSessionTimes } from '@/domains/course/sessionTimes';
 import type { Schedule } from '@/domains/schedule/schema';
@@ -41,7 +41,9 @@ export function buildPeriods(
   timetableId: string,
   generateId: () => string,
 ): Period[] {
-  const breakAfterMin = DEFAULT_BREAK_DURATION;
+  // The last period has no gap to measure, so it repeats the first break.
+  const [first, second] = times;
+  const breakAfterMin = first && second ? getBreakDuration(first, second) : DEFAULT_BREAK_DURATION;
   return normalizePeriods(
     times.map(({ start, durationMin }, offset) => ({
       id: generateId(),
@@ -66,11 +68,18 @@ export function regeneratePeriods(
   }));
 }
 
-/** Where a new period starts: after the last period's break, or else before the first period. */
-export function suggestNewPeriodStart(first: Period, last: Period): ClockTime {
+/** A period like the last one: after its break if the day has room, or else before the first. */
+export function suggestNewPeriod(periods: readonly Period[], id: string): Period {
+  const [first] = periods;
+  const last = periods.at(-1);
+  if (!first || !last) throw new RangeError('periods is empty');
   const startAfterLast = getPeriodEnd(last) + last.breakAfterMin;
-  if (startAfterLast + last.durationMin <= MINUTES_PER_DAY) return toClockTime(startAfterLast);
-  return toClockTime(Math.max(0, getPeriodStart(first) - last.breakAfterMin - last.durationMin));
+  const startBeforeFirst = Math.max(
+    0,
+    getPeriodStart(first) - last.breakAfterMin - last.durationMin,
+  );
+  const fitsAfterLast = startAfterLast + last.durationMin <= MINUTES_PER_DAY;
+  return { ...last, id, start: toClockTime(fitsAfterLast ? startAfterLast : startBeforeFirst) };
 }
 
 /**

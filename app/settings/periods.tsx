@@ -1,0 +1,1 @@
+export { PeriodSettingsScreen as default } from '@/components/timetable/PeriodSettingsScreen';

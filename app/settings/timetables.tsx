@@ -1,0 +1,1 @@
+export { TimetableListScreen as default } from '@/components/timetable/TimetableListScreen';

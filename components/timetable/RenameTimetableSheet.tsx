@@ -1,0 +1,51 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+
+import { useSave } from '@/components/schedule/useSave';
+import { Button } from '@/components/ui/Button';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Sheet } from '@/components/ui/Sheet';
+import { type Timetable, timetableSchema } from '@/domains/timetable/schema';
+import { renameTimetable } from '@/domains/timetable/termEdits';
+
+const nameSchema = timetableSchema.pick({ name: true });
+
+interface RenameTimetableSheetProps {
+  timetable: Timetable;
+  onClose: () => void;
+}
+
+function RenameForm({ timetable, onClose }: RenameTimetableSheetProps) {
+  const { saveEdit } = useSave();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(nameSchema),
+    defaultValues: { name: timetable.name },
+  });
+  const saveName = handleSubmit(({ name }) => {
+    if (saveEdit(timetable.id, (schedule) => renameTimetable(schedule, name))) onClose();
+  });
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        autoFocus
+        selectTextOnFocus
+        autoCapitalize="words"
+        returnKeyType="done"
+        onSubmitEditing={() => void saveName()}
+      />
+      <Button label="Save" onPress={() => void saveName()} />
+    </>
+  );
+}
+
+export function RenameTimetableSheet(props: RenameTimetableSheetProps) {
+  return (
+    <Sheet title="Rename timetable" onClose={props.onClose}>
+      <RenameForm {...props} />
+    </Sheet>
+  );
+}
