@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { useScreenContentStyle } from '@/components/ui/Screen';
+import type { CourseSummary } from '@/domains/course/search';
+import { SPACING } from '@/tokens/layout';
+
+import { CourseRow } from './CourseRow';
+
+interface CourseListProps {
+  summaries: readonly CourseSummary[];
+  query?: string;
+  showsTimetable?: boolean;
+  header?: ReactElement | null;
+  emptyState: ReactElement;
+}
+
+export function CourseList({
+  summaries,
+  query,
+  showsTimetable,
+  header,
+  emptyState,
+}: CourseListProps) {
+  return (
+    <FlatList
+      data={summaries}
+      keyExtractor={({ course }) => course.id}
+      renderItem={({ item }) => (
+        <CourseRow summary={item} query={query} showsTimetable={showsTimetable} />
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      // Each mounted row is drawn again on every keystroke of a search.
+      windowSize={3}
+      automaticallyAdjustKeyboardInsets
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={[useScreenContentStyle(), styles.content]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: SPACING.sm } });

@@ -1,0 +1,145 @@
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { TimeRow } from '@/components/ui/DateTimeRows';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/theme';
+import { Touchable } from '@/components/ui/Touchable';
+import { parseClockTime, toClockTime } from '@/core/dates';
+import { useFormatter } from '@/core/locale';
+import { useServices } from '@/core/services/context';
+import { getSessionTimes, type SessionTiming } from '@/domains/course/sessionTimes';
+import { createCustomTiming, createPeriodTiming } from '@/domains/course/slots';
+import { describePeriods } from '@/domains/course/wording';
+import type { PeriodTimes } from '@/domains/timetable/schema';
+import { SIZES, SPACING } from '@/tokens/layout';
+
+import { StartPeriodSheet } from './StartPeriodSheet';
+
+interface SessionTimeFieldProps {
+  value: SessionTiming;
+  periods: readonly PeriodTimes[];
+  onChange: (timing: SessionTiming) => void;
+  /** Shown under the end of own times. */
+  error?: string;
+}
+
+function PeriodsField({ value, periods, onChange }: SessionTimeFieldProps) {
+  const { startPeriod, periodCount } = value;
+  const { haptics } = useServices();
+  const isLargeText = useIsLargeText();
+  const times = useFormatter().formatTimeRange(getSessionTimes(value, periods));
+  const [isPicking, setIsPicking] = useState(false);
+
+  function setPeriodCount(count: number) {
+    haptics.play('selection');
+    onChange(createPeriodTiming(startPeriod, count, periods));
+  }
+
+  return (
+    <View style={[styles.row, isLargeText && styles.largeRow]}>
+      <Touchable
+        label={`${describePeriods(value)}, ${times}`}
+        onPress={() => setIsPicking(true)}
+        style={[styles.summary, isLargeText && styles.largeSummary]}
+      >
+        <View style={styles.title}>
+          <Text font="bold">{describePeriods(value)}</Text>
+          <Icon icon={ChevronsUpDown} size="small" tone="muted" />
+        </View>
+        <Text variant="caption" font="mono" tone="muted">
+          {times}
+        </Text>
+      </Touchable>
+      <IconButton
+        icon={Minus}
+        variant="inset"
+        label="One period shorter"
+        isDisabled={periodCount === 1}
+        onPress={() => setPeriodCount(periodCount - 1)}
+      />
+      <IconButton
+        icon={Plus}
+        variant="inset"
+        label="One period longer"
+        isDisabled={startPeriod + periodCount > periods.length}
+        onPress={() => setPeriodCount(periodCount + 1)}
+      />
+      {isPicking && (
+        <StartPeriodSheet
+          value={value}
+          periods={periods}
+          onChange={onChange}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+function CustomTimesField({ value, periods, onChange, error }: SessionTimeFieldProps) {
+  const { startMinute, endMinute } = getSessionTimes(value, periods);
+
+  function setTimes(start: number, end: number) {
+    onChange(createCustomTiming({ startMinute: start, endMinute: end }, periods));
+  }
+
+  /** A valid class keeps its length when its start moves. */
+  function moveStart(start: number) {
+    setTimes(start, endMinute > startMinute ? start + endMinute - startMinute : endMinute);
+  }
+
+  return (
+    <View>
+      <View style={styles.timeRows}>
+        <TimeRow
+          label="Starts"
+          value={toClockTime(startMinute)}
+          onChange={(time) => moveStart(parseClockTime(time))}
+        />
+        <TimeRow
+          label="Ends"
+          isEndTime
+          value={toClockTime(endMinute)}
+          error={error}
+          onChange={(time) => setTimes(startMinute, parseClockTime(time))}
+        />
+      </View>
+      <View style={styles.link}>
+        <Button
+          label="Use periods instead"
+          variant="link"
+          size="small"
+          onPress={() =>
+            onChange(createPeriodTiming(value.startPeriod, value.periodCount, periods))
+          }
+        />
+      </View>
+    </View>
+  );
+}
+
+/** The periods of a session, or its own start and end. */
+export function SessionTimeField(props: SessionTimeFieldProps) {
+  return props.value.customStart === null ? (
+    <PeriodsField {...props} />
+  ) : (
+    <CustomTimesField {...props} />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingLeft: SPACING.sm },
+  largeRow: { flexWrap: 'wrap', paddingLeft: SPACING.lg },
+  summary: { flexGrow: 1, minHeight: SIZES.field, justifyContent: 'center' },
+  largeSummary: { width: '100%' },
+  title: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  timeRows: { marginHorizontal: -SPACING.sm },
+  link: { paddingLeft: SPACING.xs },
+});

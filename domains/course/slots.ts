@@ -1,0 +1,122 @@
+import { z } from 'zod';
+
+import {
+  DAYS_PER_WEEK,
+  listWeekdays,
+  MINUTES_PER_DAY,
+  parseClockTime,
+  toClockTime,
+} from '@/core/dates';
+import { clockTimeSchema } from '@/core/fieldSchemas';
+import type { Schedule } from '@/domains/schedule/schema';
+import { getPeriodEnd, getPeriodStart, type PeriodTimes } from '@/domains/timetable/schema';
+
+import type { Session } from './schema';
+import {
+  fitTimesToPeriods,
+  getSessionTimes,
+  hasOverlap,
+  type MinuteRange,
+  type SessionTiming,
+} from './sessionTimes';
+
+/** When in the week a session meets. */
+export type Slot = SessionTiming & Pick<Session, 'weekday'>;
+
+const DEFAULT_CLASS_DURATION = 60;
+
+/** As many of `periodCount` periods from `startPeriod` as the day has. */
+export function createPeriodTiming(
+  startPeriod: number,
+  periodCount: number,
+  periods: readonly PeriodTimes[],
+): SessionTiming {
+  return {
+    startPeriod,
+    periodCount: Math.min(periodCount, periods.length - startPeriod + 1),
+    customStart: null,
+    customEnd: null,
+  };
+}
+
+/** Own times, which stay own times even where they match the periods. They end by midnight. */
+export function createCustomTiming(
+  { startMinute, endMinute }: MinuteRange,
+  periods: readonly PeriodTimes[],
+): SessionTiming {
+  const times = { startMinute, endMinute: Math.min(endMinute, MINUTES_PER_DAY) };
+  return {
+    ...fitTimesToPeriods(times, periods),
+    customStart: toClockTime(times.startMinute),
+    customEnd: toClockTime(times.endMinute),
+  };
+}
+
+/** A timing as long as `timing` that begins with the period `startPeriod`. */
+export function moveTiming(
+  timing: SessionTiming,
+  startPeriod: number,
+  periods: readonly PeriodTimes[],
+): SessionTiming {
+  const moved = createPeriodTiming(startPeriod, timing.periodCount, periods);
+  if (timing.customStart === null) return moved;
+  const original = createPeriodTiming(timing.startPeriod, 1, periods);
+  const shift =
+    getSessionTimes(moved, periods).startMinute - getSessionTimes(original, periods).startMinute;
+  const times = getSessionTimes(timing, periods);
+  const startMinute = times.startMinute + shift;
+  if (startMinute < 0 || startMinute >= MINUTES_PER_DAY) return moved;
+  return createCustomTiming({ startMinute, endMinute: times.endMinute + shift }, periods);
+}
+
+/** For each period, the first of `sessions` that meets during it on `weekday`. */
+export function listOccupants<Occupant extends Slot>(
+  sessions: readonly Occupant[],
+  weekday: number,
+  periods: readonly PeriodTimes[],
+): (Occupant | undefined)[] {
+  const timedSessions = sessions
+    .filter((session) => session.weekday === weekday)
+    .map((session) => ({ session, times: getSessionTimes(session, periods) }));
+  return periods.map((period) => {
+    const periodTimes = { startMinute: getPeriodStart(period), endMinute: getPeriodEnd(period) };
+    return timedSessions.find(({ times }) => hasOverlap(times, periodTimes))?.session;
+  });
+}
+
+function findFreeSlot({ sessions, periods, timetable }: Schedule): Slot {
+  for (const weekday of listWeekdays(timetable.firstWeekday)) {
+    const offset = listOccupants(sessions, weekday, periods).indexOf(undefined);
+    if (offset !== -1) return { weekday, ...createPeriodTiming(offset + 1, 1, periods) };
+  }
+  return { weekday: timetable.firstWeekday, ...createPeriodTiming(1, 1, periods) };
+}
+
+/** The period that contains `startMinute`, or else own times from that minute. */
+function createTimingAt(startMinute: number, periods: readonly PeriodTimes[]): SessionTiming {
+  const offset = periods.findIndex(
+    (period) => getPeriodStart(period) <= startMinute && startMinute < getPeriodEnd(period),
+  );
+  if (offset !== -1) return createPeriodTiming(offset + 1, 1, periods);
+  return createCustomTiming(
+    { startMinute, endMinute: startMinute + DEFAULT_CLASS_DURATION },
+    periods,
+  );
+}
+
+function parseInteger(value: unknown, max: number): number | undefined {
+  return z.coerce.number().int().min(1).max(max).safeParse(value).data;
+}
+
+/** The slot that route parameters name. The first free slot supplies what is missing or invalid. */
+export function parseSlot(parameters: Record<string, unknown>, schedule: Schedule): Slot {
+  const { periods } = schedule;
+  const freeSlot = findFreeSlot(schedule);
+  const weekday = parseInteger(parameters.weekday, DAYS_PER_WEEK) ?? freeSlot.weekday;
+  const start = clockTimeSchema.safeParse(parameters.start).data;
+  if (start) return { weekday, ...createTimingAt(parseClockTime(start), periods) };
+
+  const startPeriod = parseInteger(parameters.startPeriod, periods.length) ?? freeSlot.startPeriod;
+  const periodCount = parseInteger(parameters.periodCount, periods.length) ?? 1;
+  return { weekday, ...createPeriodTiming(startPeriod, periodCount, periods) };
+}
