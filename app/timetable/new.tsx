@@ -1,0 +1,5 @@
+import { TimetableSetupForm } from '@/components/timetable/TimetableSetupForm';
+
+export default function NewTimetableRoute() {
+  return <TimetableSetupForm source={{ kind: 'blank' }} />;
+}

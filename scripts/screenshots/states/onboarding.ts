@@ -1,0 +1,3 @@
+import type { ScreenState } from '../state';
+
+export const states: ScreenState[] = [{ name: 'onboarding', route: '/onboarding' }];
