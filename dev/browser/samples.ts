@@ -1,41 +1,28 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
-import { z } from 'zod';
 
 import { openDatabase } from '@/core/database/open';
 import type { SampleName } from '@/dev/sampleNames';
 import edgeCases from '@/dev/samples/edge-cases.fc';
 import large from '@/dev/samples/large.fc';
 import typical from '@/dev/samples/typical.fc';
-import { courseSchema, sessionSchema } from '@/domains/course/schema';
-import { itemSchema } from '@/domains/item/schema';
-import { reminderSchema } from '@/domains/reminder/schema';
-import { type Schedule, scheduleChangeSchema } from '@/domains/schedule/schema';
+import withChanges from '@/dev/samples/with-changes.fc';
+import type { Schedule } from '@/domains/schedule/schema';
 import { createScheduleStore } from '@/domains/schedule/store';
-import { periodSchema, timetableSchema } from '@/domains/timetable/schema';
+import { parseFcFile } from '@/domains/transfer/fc/parseFcFile';
 
 import { readAssetText } from './files';
 
-const SAMPLE_ASSETS: Record<SampleName, number> = { typical, 'edge-cases': edgeCases, large };
+const SAMPLE_ASSETS: Record<SampleName, number> = {
+  typical,
+  'edge-cases': edgeCases,
+  large,
+  'with-changes': withChanges,
+};
 
 async function readSample(name: SampleName): Promise<Schedule> {
-  const file = z
-    .looseObject({ timetable: timetableSchema })
-    .parse(JSON.parse(await readAssetText(SAMPLE_ASSETS[name])));
-  const parseRows = <Row>(key: string, schema: z.ZodType<Row>) =>
-    z
-      .array(z.looseObject({}))
-      .default([])
-      .parse(file[key])
-      .map((row) => schema.parse({ timetableId: file.timetable.id, ...row }));
-  return {
-    timetable: file.timetable,
-    periods: parseRows('periods', periodSchema),
-    courses: parseRows('courses', courseSchema),
-    sessions: parseRows('sessions', sessionSchema),
-    reminders: parseRows('reminders', reminderSchema),
-    items: parseRows('items', itemSchema),
-    changes: parseRows('changes', scheduleChangeSchema),
-  };
+  const result = parseFcFile(new TextEncoder().encode(await readAssetText(SAMPLE_ASSETS[name])));
+  if (result.status === 'invalid') throw new Error(`Sample "${name}": ${result.problem.message}`);
+  return result.schedule;
 }
 
 /** Stores the named sample timetables, and makes the first one active. */

@@ -57,9 +57,12 @@ function watchBundleErrors(page: Page): Promise<never> {
   return new Promise((_resolve, reject) => {
     page.on('response', (response) => {
       if (response.ok() || !response.url().includes('.bundle')) return;
-      response.text().then((text) => {
-        reject(new Error(`The bundle did not build: ${text.slice(0, 1500)}`));
-      }, reject);
+      // Chromium withholds the body of a script that it refuses to run.
+      fetch(response.url())
+        .then((retry) => retry.text())
+        .then((text) => {
+          reject(new Error(`The bundle did not build: ${text.slice(0, 1500)}`));
+        }, reject);
     });
   });
 }
