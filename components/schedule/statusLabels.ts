@@ -8,8 +8,15 @@ import Clock from 'lucide-react-native/icons/clock';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 
 import type { StatusLabelProps } from '@/components/ui/StatusLabel';
+import { useClock } from '@/core/clock';
+import { getStartInstant, type TimeSpan } from '@/core/dates';
+import { formatDuration } from '@/core/text';
 import type { OccurrenceVariant } from '@/domains/schedule/occurrences';
-import type { OccurrenceStatus } from '@/domains/schedule/status';
+import {
+  countMinutesUntil,
+  getOccurrenceStatus,
+  type OccurrenceStatus,
+} from '@/domains/schedule/status';
 
 export const STATUS_LABELS: Record<OccurrenceStatus, StatusLabelProps> = {
   past: { icon: Check, label: 'Past', tone: 'muted' },
@@ -26,3 +33,11 @@ export const VARIANT_LABELS: Record<OccurrenceVariant, StatusLabelProps | null> 
   cancelled: { icon: CircleX, label: 'Cancelled', tone: 'danger' },
   movedAway: { icon: ArrowRightLeft, label: 'Moved', tone: 'muted' },
 };
+
+/** The status of a class or an event, as a countdown while it is upcoming. */
+export function useStatusLabel(span: TimeSpan): StatusLabelProps {
+  const status = useClock((now) => getOccurrenceStatus(span, now));
+  const minuteCount = useClock((now) => Math.max(0, countMinutesUntil(getStartInstant(span), now)));
+  if (status !== 'upcoming') return STATUS_LABELS[status];
+  return { ...STATUS_LABELS.upcoming, label: `in ${formatDuration(minuteCount)}` };
+}

@@ -71,18 +71,22 @@ export const adjustmentSchema = z
     error: END_BEFORE_START_MESSAGE,
   });
 
-/** A one-off class of a course. */
-export const extraClassSchema = z
+/** When and where one class is held. A null `classroom` is the usual room. */
+export const classSlotSchema = z
   .object({
-    ...identityFields,
-    kind: z.literal('extraClass'),
-    courseId: idSchema,
     date: isoDateSchema,
     start: clockTimeSchema,
     end: endTimeSchema,
     classroom: optionalNameSchema,
   })
   .refine(({ start, end }) => end > start, { path: ['end'], error: END_BEFORE_START_MESSAGE });
+
+/** A one-off class of a course. */
+export const extraClassSchema = classSlotSchema.safeExtend({
+  ...identityFields,
+  kind: z.literal('extraClass'),
+  courseId: idSchema,
+});
 
 export const scheduleChangeSchema = z.discriminatedUnion('kind', [
   daysOffSchema,
@@ -96,6 +100,7 @@ export type DaysOff = z.output<typeof daysOffSchema>;
 export type MakeUpDay = z.output<typeof makeUpDaySchema>;
 export type Cancellation = z.output<typeof cancellationSchema>;
 export type Adjustment = z.output<typeof adjustmentSchema>;
+export type ClassSlot = z.output<typeof classSlotSchema>;
 export type ExtraClass = z.output<typeof extraClassSchema>;
 export type ScheduleChange = z.output<typeof scheduleChangeSchema>;
 

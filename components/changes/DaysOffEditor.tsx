@@ -1,0 +1,113 @@
+import { Banner } from '@/components/ui/Banner';
+import { DateRow } from '@/components/ui/DateTimeRows';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useToday } from '@/core/clock';
+import { addDays, countDaysBetween, DAYS_PER_WEEK, type IsoDate } from '@/core/dates';
+import { useFormatter } from '@/core/locale';
+import { useServices } from '@/core/services/context';
+import { formatCount } from '@/core/text';
+import { removeChange, saveChange } from '@/domains/schedule/changeEdits';
+import { useSchedule } from '@/domains/schedule/hooks';
+import { listOccurrences } from '@/domains/schedule/occurrences';
+import { type DaysOff, daysOffSchema } from '@/domains/schedule/schema';
+import { getTermRange } from '@/domains/schedule/term';
+
+import { useChangeActions } from './useChangeActions';
+import { useChangeForm } from './useChangeForm';
+
+function hasWholeWeek({ date, endDate }: DaysOff): boolean {
+  return countDaysBetween(date, endDate) + 1 >= DAYS_PER_WEEK;
+}
+
+function DaysOffEffect({ daysOff }: { daysOff: DaysOff }) {
+  const schedule = useSchedule();
+  const { formatDate } = useFormatter();
+  const range = { start: daysOff.date, end: daysOff.endDate };
+  const classCount = listOccurrences(removeChange(schedule, daysOff.id), range).length;
+  const termEnd = formatDate(getTermRange(saveChange(schedule, daysOff)).end, 'withYear');
+  return (
+    <Banner
+      title={`${formatCount(classCount, 'class falls', 'classes fall')} on these days`}
+      message={
+        daysOff.skipsWeeks
+          ? `Later weeks move back, and the term ends on ${termEnd}.`
+          : 'No class reminder rings on a day off.'
+      }
+    />
+  );
+}
+
+export function DaysOffEditor({ stored }: { stored: DaysOff | null }) {
+  const { timetable } = useSchedule();
+  const today = useToday();
+  const { generateId } = useServices();
+  const { save } = useChangeActions();
+  const { control, values, update, errors, screenProps } = useChangeForm(
+    daysOffSchema,
+    stored ?? {
+      id: generateId(),
+      timetableId: timetable.id,
+      kind: 'daysOff',
+      name: '',
+      date: today,
+      endDate: today,
+      skipsWeeks: false,
+    },
+    save,
+  );
+
+  function setFirstDay(date: IsoDate) {
+    update({
+      date,
+      endDate: addDays(date, Math.max(0, countDaysBetween(values.date, values.endDate))),
+    });
+  }
+
+  function setLastDay(endDate: IsoDate) {
+    update({ endDate, skipsWeeks: values.skipsWeeks && hasWholeWeek({ ...values, endDate }) });
+  }
+
+  function setSkipsWeeks(skipsWeeks: boolean) {
+    const needsExtending = skipsWeeks && !hasWholeWeek(values);
+    update({
+      skipsWeeks,
+      endDate: needsExtending ? addDays(values.date, DAYS_PER_WEEK - 1) : values.endDate,
+    });
+  }
+
+  return (
+    <FormScreen title="Days off" {...screenProps}>
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="Reading week"
+        autoFocus={!stored}
+      />
+      <ListGroup>
+        <DateRow
+          label="First day"
+          value={values.date}
+          onChange={setFirstDay}
+          error={errors.date?.message}
+        />
+        <DateRow
+          label="Last day"
+          value={values.endDate}
+          onChange={setLastDay}
+          error={errors.endDate?.message}
+        />
+        <SwitchRow
+          title="Doesn’t count as a teaching week"
+          subtitle="For a whole week off: week numbers pause and go on afterwards"
+          isOn={values.skipsWeeks}
+          onChange={setSkipsWeeks}
+        />
+      </ListGroup>
+      {values.endDate >= values.date && <DaysOffEffect daysOff={values} />}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,102 @@
+import { useState } from 'react';
+
+import { useSave } from '@/components/schedule/useSave';
+import { Banner } from '@/components/ui/Banner';
+import { DateRow } from '@/components/ui/DateTimeRows';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Text } from '@/components/ui/Text';
+import { useToday } from '@/core/clock';
+import { addDays, type IsoDate } from '@/core/dates';
+import { useFormatter } from '@/core/locale';
+import { useServices } from '@/core/services/context';
+import { formatList } from '@/core/text';
+import { moveClassDay, removeChange, saveChange } from '@/domains/schedule/changeEdits';
+import { getClassDay } from '@/domains/schedule/classDays';
+import { useSchedule } from '@/domains/schedule/hooks';
+import { listOccurrences } from '@/domains/schedule/occurrences';
+import { type MakeUpDay, makeUpDaySchema, type Schedule } from '@/domains/schedule/schema';
+import { getWeekNumber } from '@/domains/schedule/term';
+
+import { useChangeForm } from './useChangeForm';
+
+function listCourseNames(schedule: Schedule, date: IsoDate): string[] {
+  const occurrences = listOccurrences(schedule, { start: date, end: date });
+  return [...new Set(occurrences.map(({ course }) => course.name))];
+}
+
+function MakeUpEffect({ makeUpDay }: { makeUpDay: MakeUpDay }) {
+  const schedule = useSchedule();
+  const { formatDate } = useFormatter();
+  const names = listCourseNames(saveChange(schedule, makeUpDay), makeUpDay.date);
+  const replacedNames = listCourseNames(removeChange(schedule, makeUpDay.id), makeUpDay.date);
+  return (
+    <Banner
+      title={`${formatDate(makeUpDay.date)} will have ${formatList(names) || 'no classes'}`}
+      message={replacedNames.length > 0 ? `That replaces ${formatList(replacedNames)}.` : null}
+    />
+  );
+}
+
+export function MakeUpDayEditor({ stored }: { stored: MakeUpDay | null }) {
+  const schedule = useSchedule();
+  const timetableId = schedule.timetable.id;
+  const today = useToday();
+  const { formatDate } = useFormatter();
+  const { generateId } = useServices();
+  const { saveEdit } = useSave();
+  const [takesSourceOff, setTakesSourceOff] = useState(!stored);
+  const isTaught = (date: IsoDate) => getClassDay(schedule, date).daysOff === null;
+
+  const { values, update, errors, screenProps } = useChangeForm(
+    makeUpDaySchema.refine(({ sourceDate }) => getWeekNumber(schedule, sourceDate) !== null, {
+      path: ['sourceDate'],
+      error: 'Choose a day in a teaching week',
+    }),
+    stored ?? {
+      id: generateId(),
+      timetableId,
+      kind: 'makeUpDay',
+      date: addDays(today, 1),
+      sourceDate: today,
+    },
+    (makeUpDay) =>
+      saveEdit(timetableId, (current) =>
+        takesSourceOff && isTaught(makeUpDay.sourceDate)
+          ? moveClassDay(current, makeUpDay, generateId())
+          : saveChange(current, makeUpDay),
+      ),
+  );
+
+  return (
+    <FormScreen title="Make-up day" {...screenProps}>
+      <Text tone="muted">
+        One day takes the classes of another, with that day’s odd or even week.
+      </Text>
+      <ListGroup>
+        <DateRow
+          label="Make-up day"
+          value={values.date}
+          onChange={(date) => update({ date })}
+          error={errors.date?.message}
+        />
+        <DateRow
+          label="Classes of"
+          value={values.sourceDate}
+          onChange={(sourceDate) => update({ sourceDate })}
+          error={errors.sourceDate?.message}
+        />
+        {isTaught(values.sourceDate) && (
+          <SwitchRow
+            title={`Take ${formatDate(values.sourceDate)} off`}
+            subtitle="Otherwise the classes are on both days"
+            isOn={takesSourceOff}
+            onChange={setTakesSourceOff}
+          />
+        )}
+      </ListGroup>
+      <MakeUpEffect makeUpDay={values} />
+    </FormScreen>
+  );
+}
