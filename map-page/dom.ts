@@ -51,7 +51,7 @@ export function createMarker(position: LatLngExpression, element: Element, zInde
 
 export function measureElement(element: HTMLElement): Size {
   const anchor = document.body.appendChild(createElement('div', 'anchor', element));
-  element.querySelectorAll('strong').forEach(shrinkToText);
+  element.querySelectorAll<HTMLElement>('.label:not(.compact) strong').forEach(shrinkToText);
   const { width, height } = element.getBoundingClientRect();
   anchor.remove();
   return { width, height };

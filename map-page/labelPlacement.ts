@@ -16,6 +16,9 @@ export type Segment = [Point, Point];
 const MARGIN = 4;
 /** The distances between a pin and its label that are tried, in pixels. */
 const LABEL_GAPS = [6, 26, 54, 90];
+const MARKER_CLEARANCE = 16;
+/** The extra distance from its pin that a label accepts to avoid a flaw, in pixels. */
+const PENALTY = 30;
 const WALK_FRACTIONS = [0.5, 0.42, 0.58, 0.33, 0.67, 0.25, 0.75];
 /** Bounds the backtracking, whose worst case is exponential. */
 const MAX_STEP_COUNT = 600;
@@ -28,12 +31,12 @@ export function getCenter({ x, y, width, height }: Rect): Point {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-export function doRectsOverlap(first: Rect, second: Rect): boolean {
+export function doRectsOverlap(first: Rect, second: Rect, margin = MARGIN): boolean {
   return (
-    first.x < second.x + second.width + MARGIN &&
-    second.x < first.x + first.width + MARGIN &&
-    first.y < second.y + second.height + MARGIN &&
-    second.y < first.y + first.height + MARGIN
+    first.x < second.x + second.width + margin &&
+    second.x < first.x + first.width + margin &&
+    first.y < second.y + second.height + margin &&
+    second.y < first.y + first.height + margin
   );
 }
 
@@ -70,8 +73,19 @@ function doesSegmentCrossRect([from, to]: Segment, rect: Rect): boolean {
   return doRectsOverlap(boundingBox, rect) && centerDistance < rectRadius;
 }
 
-/** Positions around `pin` and inside `bounds`: near before far, clear of `route` before over it. */
-export function listLabelCandidates(pin: Rect, size: Size, bounds: Rect, route: Segment[]): Rect[] {
+export interface Surroundings {
+  bounds: Rect;
+  route: Segment[];
+  /** Every marker in view. A label next to another's marker could be read as that one's. */
+  markers: Rect[];
+}
+
+/** Positions around `pin`: the nearest first, unless they cover the route or touch a marker. */
+export function listLabelCandidates(
+  pin: Rect,
+  size: Size,
+  { bounds, route, markers }: Surroundings,
+): Rect[] {
   const center = getCenter(pin);
   const candidates = LABEL_GAPS.flatMap((gap) => {
     const reachX = (pin.width + size.width) / 2 + gap;
@@ -94,7 +108,10 @@ export function listLabelCandidates(pin: Rect, size: Size, bounds: Rect, route: 
         bounds,
       );
       const coversRoute = route.some((segment) => doesSegmentCrossRect(segment, rect));
-      return { rect, cost: gap + (coversRoute ? 30 : 0) };
+      const isAmbiguous = markers.some(
+        (marker) => marker !== pin && doRectsOverlap(marker, rect, MARKER_CLEARANCE),
+      );
+      return { rect, cost: gap + (coversRoute ? PENALTY : 0) + (isAmbiguous ? PENALTY : 0) };
     });
   });
   return candidates.sort((first, second) => first.cost - second.cost).map(({ rect }) => rect);
@@ -108,6 +125,8 @@ export function listWalkCandidates([from, to]: Segment, size: Size, bounds: Rect
     { x: 0, y: size.height * 0.75 },
     { x: size.width / 2, y: 0 },
     { x: -size.width / 2, y: 0 },
+    { x: size.width * 0.8, y: 0 },
+    { x: -size.width * 0.8, y: 0 },
   ];
   const points = WALK_FRACTIONS.map((fraction) => ({
     x: from.x + (to.x - from.x) * fraction,

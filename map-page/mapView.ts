@@ -33,7 +33,7 @@ export class MapView {
   });
   private readonly markers = new LayerGroup().addTo(this.map);
   private landLayer: GridLayer | undefined;
-  /** Until the student moves the map, a new viewport size refits the camera. */
+  /** Until the student uses the map, a new viewport size refits the camera. */
   private isCameraFitted = true;
 
   constructor(private scene: MapScene) {
@@ -120,7 +120,7 @@ export class MapView {
       const occupiedRects = [...obstacles, ...overlay.rects];
       markers.addLayer(createTownLayer(map, occupiedRects, scene.theme.fontScale));
     } else if (landmark) {
-      markers.addLayer(createTownMarker(landmark.name, landmark));
+      markers.addLayer(createTownMarker(`Centre of ${landmark.name}`, landmark));
     }
   }
 
@@ -137,6 +137,7 @@ export class MapView {
     if (!this.scene.picker) return;
     const { lat, lng } = position.wrap();
     const zoom = this.map.getZoom();
+    this.isCameraFitted = false;
     if (zoom >= MIN_PICKING_ZOOM) postToApp({ type: 'positionPressed', lat, lng });
     else this.map.setView({ lat, lng }, zoom + 3, { animate: false });
   }

@@ -22,25 +22,30 @@ import {
   createLeader,
   createPin,
   createWalkChip,
+  type LabelStyle,
   type OverlayHandlers,
 } from './overlayElements';
 
-/** Tried in order until every label fits: first shorter labels, then fewer pins. */
-const DETAIL_LEVELS = [
-  { clusterRadius: 34, maxRowCount: 5 },
-  { clusterRadius: 34, maxRowCount: 3 },
-  { clusterRadius: 34, maxRowCount: 2 },
-  { clusterRadius: 34, maxRowCount: 1 },
-  { clusterRadius: 70, maxRowCount: 1 },
-  { clusterRadius: 120, maxRowCount: 1 },
-  { clusterRadius: 200, maxRowCount: 1 },
-  { clusterRadius: Infinity, maxRowCount: 1 },
+interface DetailLevel extends LabelStyle {
+  clusterRadius: number;
+}
+
+/** Tried in order until every label fits: smaller labels, then shorter ones, then fewer pins. */
+const DETAIL_LEVELS: DetailLevel[] = [
+  { clusterRadius: 34, maxRowCount: 5, isCompact: false },
+  { clusterRadius: 34, maxRowCount: 6, isCompact: true },
+  { clusterRadius: 34, maxRowCount: 3, isCompact: true },
+  { clusterRadius: 34, maxRowCount: 1, isCompact: true },
+  { clusterRadius: 70, maxRowCount: 1, isCompact: true },
+  { clusterRadius: 120, maxRowCount: 1, isCompact: true },
+  { clusterRadius: 200, maxRowCount: 1, isCompact: true },
+  { clusterRadius: Infinity, maxRowCount: 1, isCompact: true },
 ];
 
 const EDGE_INSET = 8;
 /** The share of the viewport that labels can cover and still be placed. */
 const MAX_LABEL_COVERAGE = 0.6;
-const MIN_LABEL_AREA = 100 * 44;
+const MIN_LABEL_AREA = 100 * 32;
 
 interface PlacedElement {
   element: HTMLElement;
@@ -95,8 +100,8 @@ export function createOverlay(
   const addElement = (element: HTMLElement, { x, y }: Point, zIndex: number) =>
     layer.addLayer(createMarker(map.containerPointToLatLng([x, y]), element, zIndex));
 
-  for (const { clusterRadius, maxRowCount } of DETAIL_LEVELS) {
-    const layout = layOut(clusterPins(visiblePins, clusterRadius), maxRowCount, context);
+  for (const level of DETAIL_LEVELS) {
+    const layout = layOut(clusterPins(visiblePins, level.clusterRadius), level, context);
     if (!layout) continue;
     for (const { pin, label } of layout.clusters) {
       const center = getCenter(pin.rect);
@@ -113,22 +118,31 @@ export function createOverlay(
 
 function layOut(
   clusters: Cluster[],
-  maxRowCount: number,
+  level: DetailLevel,
   { bounds, obstacles, walks, handlers }: OverlayContext,
 ): { clusters: PlacedCluster[]; chips: PlacedElement[] } | null {
   // Skips building and measuring hundreds of labels that cannot fit.
   const maxLabelCount = (bounds.width * bounds.height * MAX_LABEL_COVERAGE) / MIN_LABEL_AREA;
   if (clusters.length > Math.max(1, maxLabelCount)) return null;
 
-  const route = walks.map(({ segment }) => segment);
-  const parts = clusters.map((cluster) => {
-    const pin = createPin(cluster, handlers);
-    const pinRect = centerRect(cluster.point, measureElement(pin));
-    const label = createLabel(cluster, maxRowCount, handlers);
-    const candidates = listLabelCandidates(pinRect, measureElement(label), bounds, route);
-    return { pin: { element: pin, rect: pinRect }, label, candidates };
+  const pins = clusters.map((cluster) => {
+    const element = createPin(cluster, handlers);
+    return { cluster, element, rect: centerRect(cluster.point, measureElement(element)) };
   });
-  const occupiedRects = [...obstacles, ...parts.map(({ pin }) => pin.rect)];
+  const occupiedRects = [...obstacles, ...pins.map(({ rect }) => rect)];
+  const surroundings = {
+    bounds,
+    route: walks.map(({ segment }) => segment),
+    markers: occupiedRects,
+  };
+  const parts = pins.map((pin) => {
+    const label = createLabel(pin.cluster, level, handlers);
+    return {
+      pin,
+      label,
+      candidates: listLabelCandidates(pin.rect, measureElement(label), surroundings),
+    };
+  });
 
   // A chip has few positions, so chips go first. One whose leg is too short to hold it is left out.
   const chips: PlacedElement[] = [];
@@ -140,10 +154,11 @@ function layOut(
     occupiedRects.push(rect);
   }
 
-  const labelRects = placeLabels(
-    parts.map(({ candidates }) => candidates),
-    occupiedRects,
-  );
+  const candidateLists = parts.map(({ candidates }) => candidates);
+  // In a viewport too small for even one label, an overlap is better than no pin.
+  const labelRects =
+    placeLabels(candidateLists, occupiedRects) ??
+    (level === DETAIL_LEVELS.at(-1) ? placeLabels(candidateLists, []) : null);
   if (!labelRects) return null;
   const placedClusters = parts.flatMap(({ pin, label }, index) => {
     const rect = labelRects[index];

@@ -13,6 +13,12 @@ export interface OverlayHandlers {
   onClusterPress(cluster: Cluster): void;
 }
 
+export interface LabelStyle {
+  maxRowCount: number;
+  /** One line per course, without its detail. */
+  isCompact: boolean;
+}
+
 export function createPin(cluster: Cluster, handlers: OverlayHandlers): HTMLElement {
   const entries = listEntries(cluster);
   const colors = [...new Set(entries.map((entry) => entry.color))].slice(0, MAX_PIN_COLOR_COUNT);
@@ -32,7 +38,7 @@ export function createPin(cluster: Cluster, handlers: OverlayHandlers): HTMLElem
 /** Names the cluster's courses; past `maxRowCount`, the last row stands for the rest. */
 export function createLabel(
   cluster: Cluster,
-  maxRowCount: number,
+  { maxRowCount, isCompact }: LabelStyle,
   handlers: OverlayHandlers,
 ): HTMLElement {
   const entries = listEntries(cluster);
@@ -44,9 +50,11 @@ export function createLabel(
         ? createRow({ ...entry, detail: `and ${hiddenCount} more` }, () =>
             handlers.onClusterPress(cluster),
           )
-        : createRow(entry, () => handlers.onEntryPress(entry)),
+        : createRow(isCompact ? { ...entry, detail: '' } : entry, () =>
+            handlers.onEntryPress(entry),
+          ),
     );
-  return createElement('div', 'label', ...rows);
+  return createElement('div', isCompact ? 'label compact' : 'label', ...rows);
 }
 
 function createRow({ title, detail, color }: MapEntry, onPress: () => void): HTMLElement {

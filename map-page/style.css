@@ -134,7 +134,7 @@ button {
   min-width: 32px;
   height: 32px;
   padding: 0 4px;
-  border: 2px solid var(--card);
+  border: 2px solid var(--onAccent);
   border-radius: 16px;
   box-shadow:
     0 0 0 1px var(--line),
@@ -169,7 +169,7 @@ button {
 }
 
 .label {
-  max-width: min(14rem, 62vw);
+  max-width: min(16.5rem, 64vw);
   border-radius: 12px;
 }
 
@@ -190,6 +190,7 @@ button {
 
 .entry strong {
   display: -webkit-box;
+  max-width: 12.5rem;
   -webkit-box-orient: vertical;
   -webkit-line-clamp: 2;
   font-weight: 700;
@@ -198,6 +199,15 @@ button {
 .entry small {
   color: var(--mutedText);
   font-size: 0.88rem;
+  white-space: nowrap;
+}
+
+.compact .entry {
+  min-height: 32px;
+}
+
+.compact strong {
+  display: block;
   white-space: nowrap;
 }
 
@@ -259,7 +269,7 @@ button {
 .selection {
   width: 44px;
   height: 44px;
-  color: var(--card);
+  color: var(--onAccent);
   fill: var(--accent);
   filter: drop-shadow(0 2px 4px rgb(0 0 0 / 30%));
   transform: translate(-50%, -92%);

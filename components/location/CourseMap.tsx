@@ -1,6 +1,7 @@
 import { type PropsWithChildren, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/components/ui/theme';
 import type { MapContent } from '@/domains/location/mapMessages';
 import { useSchedule } from '@/domains/schedule/hooks';
 import { SCREEN_INSET, SIZES, SPACING } from '@/tokens/layout';
@@ -9,9 +10,10 @@ import { CourseChoiceSheet } from './CourseChoiceSheet';
 import { MapCanvas } from './MapCanvas';
 import { openCourse } from './openCourse';
 
-/** A map whose pins open their courses. The children are a line under it. */
+/** A map whose pins open their courses. The children go under it, unless large text needs the room. */
 export function CourseMap({ content, children }: PropsWithChildren<{ content: MapContent }>) {
   const { courses } = useSchedule();
+  const isLargeText = useIsLargeText();
   const [choiceIds, setChoiceIds] = useState<string[] | null>(null);
 
   function handleCoursesPress(courseIds: string[]) {
@@ -27,7 +29,7 @@ export function CourseMap({ content, children }: PropsWithChildren<{ content: Ma
         accessibilityLabel="Map of your classes"
         onCoursesPress={handleCoursesPress}
       />
-      <View style={styles.footer}>{children}</View>
+      {!isLargeText && <View style={styles.footer}>{children}</View>}
       {choiceIds && (
         <CourseChoiceSheet
           courses={courses.filter(({ id }) => choiceIds.includes(id))}

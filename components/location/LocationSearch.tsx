@@ -12,6 +12,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionTitle } from '@/components/ui/Section';
 import { TextField } from '@/components/ui/TextField';
+import { useIsLargeText } from '@/components/ui/theme';
 import { formatPlace } from '@/domains/location/geography';
 import { parseLocationText } from '@/domains/location/parseLocationText';
 import type { Place } from '@/domains/location/schema';
@@ -20,6 +21,8 @@ import { SCREEN_INSET, SPACING } from '@/tokens/layout';
 
 import { CurrentPositionRow } from './CurrentPositionRow';
 import { listSearchSections, type SearchOptions } from './searchSections';
+
+const FIELD_LABEL = 'Town, coordinates or map link';
 
 const TEXT_ERRORS = {
   shortLink:
@@ -34,6 +37,7 @@ const TEXT_ERRORS = {
 
 export function LocationSearch({ value, ...options }: SearchOptions & { value: Place | null }) {
   const { onChoose, onOpenMap } = options;
+  const isLargeText = useIsLargeText();
   const [query, setQuery] = useState('');
   const townList = useAssetText(townListAsset);
   const parsedText = parseLocationText(query);
@@ -92,9 +96,9 @@ export function LocationSearch({ value, ...options }: SearchOptions & { value: P
     <>
       <View style={styles.field}>
         <TextField
-          label="Town, coordinates or map link"
+          label={FIELD_LABEL}
           isLabelHidden
-          placeholder="Town, coordinates or map link"
+          placeholder={isLargeText ? 'Town or link' : FIELD_LABEL}
           icon={Search}
           value={query}
           onChangeText={setQuery}

@@ -44,7 +44,7 @@ export function MapScopeView({
         <EmptyState
           icon={CalendarCheck}
           title="No classes today"
-          message="There is nowhere you need to be."
+          message="There is no route to show."
         >
           <Button label="Show all courses" variant="tinted" onPress={onShowAll} />
         </EmptyState>

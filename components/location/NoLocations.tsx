@@ -18,7 +18,7 @@ export function NoLocations({
       <EmptyState
         icon={MapPinned}
         title="No locations yet"
-        message="Give your courses a location to see where they are and how long the walk between them takes."
+        message="See where your classes are and how long it takes to walk between them."
       >
         {hasCourses ? (
           <Button label="Add a location" onPress={onAddLocation} />

@@ -81,7 +81,7 @@ export function PositionEditor({
         ) : (
           <StatusLabel
             icon={Pointer}
-            label="Zoom in and tap where the building is. The map has no streets, so a pasted map link is more exact."
+            label="Zoom in and tap the building’s position. A pasted map link is more exact."
           />
         )}
         <View style={styles.actions}>

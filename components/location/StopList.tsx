@@ -1,67 +1,18 @@
-import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
-import Navigation from 'lucide-react-native/icons/navigation';
 import { useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
-import { COURSE_ICONS } from '@/components/course/courseIcons';
 import { useSave } from '@/components/schedule/useSave';
-import { Card } from '@/components/ui/Card';
-import { IconButton } from '@/components/ui/IconButton';
-import { ListRow } from '@/components/ui/ListRow';
 import { useScreenContentStyle } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/Section';
 import type { Course } from '@/domains/course/schema';
 import { setCoursePlace } from '@/domains/location/edits';
 import type { Place } from '@/domains/location/schema';
-import type { StopRow, StopSection } from '@/domains/location/stopSections';
+import type { StopSection } from '@/domains/location/stopSections';
 import type { Schedule } from '@/domains/schedule/schema';
 import { SPACING } from '@/tokens/layout';
 
 import { LocationPicker } from './LocationPicker';
-import { openCourse } from './openCourse';
-import { useNavigate } from './useNavigate';
-import { WalkHint } from './WalkHint';
-
-interface StopCardProps {
-  row: StopRow;
-  onAddLocation: (course: Course) => void;
-}
-
-function StopCard({ row: { course, detail, place, arrival }, onAddLocation }: StopCardProps) {
-  const navigate = useNavigate();
-  const accessory = place ? (
-    <IconButton
-      icon={Navigation}
-      label={`Navigate to ${course.name}`}
-      variant="inset"
-      tone="accent"
-      onPress={() => void navigate(place, course.name)}
-    />
-  ) : (
-    <IconButton
-      icon={MapPinPlus}
-      label={`Add a location to ${course.name}`}
-      variant="inset"
-      onPress={() => onAddLocation(course)}
-    />
-  );
-
-  return (
-    <View style={styles.stop}>
-      {arrival && <WalkHint {...arrival} />}
-      <Card isFlush>
-        <ListRow
-          icon={COURSE_ICONS[course.icon]}
-          iconColor={course.color}
-          title={course.name}
-          subtitle={detail}
-          accessory={accessory}
-          onPress={() => openCourse(course.id)}
-        />
-      </Card>
-    </View>
-  );
-}
+import { StopCard } from './StopCard';
 
 /** The map's stops as a list, for screen readers and large text, and for adding locations. */
 export function StopList({ sections }: { sections: StopSection[] }) {
@@ -104,5 +55,4 @@ const styles = StyleSheet.create({
   // A virtualized list measures its cells and would not count a gap between them.
   list: { gap: 0 },
   title: { paddingVertical: SPACING.sm },
-  stop: { gap: SPACING.md, paddingBottom: SPACING.md },
 });

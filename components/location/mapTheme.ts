@@ -6,18 +6,18 @@ import { mixColors } from '@/tokens/courseColors';
 const MAX_MAP_FONT_SCALE = 1.25;
 
 export function createMapTheme(palette: Palette, fontScale: number): MapTheme {
-  const { background, card, inset, text, muted, accent, accentFill, warning, warningTint } =
-    palette;
+  const { background, card, text, accent, onAccent, warning, warningTint } = palette;
   return {
     colors: {
       land: mixColors(text, background, 0.025),
-      water: mixColors(accentFill, background, 0.22),
+      water: mixColors(palette.accentFill, background, 0.2),
       line: mixColors(text, background, 0.11),
-      pressed: inset,
-      mutedText: muted,
+      pressed: palette.inset,
+      mutedText: palette.muted,
       card,
       text,
       accent,
+      onAccent,
       warning,
       warningTint,
     },

@@ -4,7 +4,7 @@ import { joinDetails } from '@/core/text';
 import type { Course } from '@/domains/course/schema';
 
 import { type Building, type CourseRooms, groupByBuilding } from './buildings';
-import { isSameBuilding } from './geography';
+import { getDistanceM, isSameBuilding } from './geography';
 import type { MapCamera, MapContent, MapEntry, MapLeg, MapPin } from './mapMessages';
 import type { Stop } from './route';
 import type { Place } from './schema';
@@ -15,6 +15,7 @@ import { formatWalkChip, getClassGap } from './walking';
 const BUILDING_ZOOM = 17;
 const PICKER_ZOOM = 16;
 const TOWN_ZOOM = 14;
+const TOWN_RADIUS_M = 10_000;
 
 /** Where the picker's map opens. With neither field, it shows the buildings in use. */
 export interface PickerStart {
@@ -69,9 +70,15 @@ export function createCoursesContent(buildings: Building<CourseRooms>[]): MapCon
   return { pins, legs: [], camera: createCamera(pins) };
 }
 
+function createPickerCamera({ place, town }: PickerStart, usedPlaces: Place[]): MapCamera {
+  if (!town) return createCamera(place ? [place] : usedPlaces, PICKER_ZOOM);
+  const placesInTown = usedPlaces.filter((used) => getDistanceM(used, town) <= TOWN_RADIUS_M);
+  return createCamera([town, ...placesInTown], TOWN_ZOOM);
+}
+
 /** The other buildings are drawn as points of reference, each under its name. */
 export function createPickerContent(
-  { place, town }: PickerStart,
+  start: PickerStart,
   buildings: Building<CourseRooms>[],
   selection: Coordinates | null,
 ): MapContent {
@@ -83,8 +90,9 @@ export function createPickerContent(
         .map(({ course }) => ({ ...createEntry(course, ''), title: placeName ?? course.name }));
       return { lat, lng, stopNumbers: [], entries };
     });
-  const camera = town
-    ? createCamera([town], TOWN_ZOOM)
-    : createCamera(place ? [place] : buildings.map((building) => building.place), PICKER_ZOOM);
-  return { pins, legs: [], camera, picker: { selection, landmark: town ?? null } };
+  const camera = createPickerCamera(
+    start,
+    buildings.map(({ place }) => place),
+  );
+  return { pins, legs: [], camera, picker: { selection, landmark: start.town ?? null } };
 }

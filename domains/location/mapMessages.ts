@@ -43,6 +43,7 @@ export interface MapTheme {
     | 'text'
     | 'mutedText'
     | 'accent'
+    | 'onAccent'
     | 'warning'
     | 'warningTint',
     string

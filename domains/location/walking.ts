@@ -5,9 +5,10 @@ import type { Occurrence } from '@/domains/schedule/occurrences';
 import { formatDistance, getDistanceM, isSameBuilding } from './geography';
 
 const WALKING_SPEED_M_PER_MIN = 80;
+const BUS_SPEED_M_PER_MIN = 700;
 /** Paths are about this much longer than the straight line. */
 const DETOUR_FACTOR = 1.3;
-/** Past this, the student will not walk, so the distance is shown in place of the minutes. */
+/** Past this, the student will not walk: the distance is shown, and the rest is timed as by bus. */
 const MAX_WALKING_DISTANCE_M = 3000;
 /** A shorter break is not worth a line of its own. */
 const MIN_FREE_TIME_MIN = 20;
@@ -30,7 +31,11 @@ export interface ClassGap {
 export function estimateWalk(from: Coordinates, to: Coordinates): Walk | null {
   if (isSameBuilding(from, to)) return null;
   const distanceM = getDistanceM(from, to);
-  const durationMin = Math.ceil((distanceM * DETOUR_FACTOR) / WALKING_SPEED_M_PER_MIN);
+  const pathLengthM = distanceM * DETOUR_FACTOR;
+  const walkedLengthM = Math.min(pathLengthM, MAX_WALKING_DISTANCE_M * DETOUR_FACTOR);
+  const durationMin = Math.ceil(
+    walkedLengthM / WALKING_SPEED_M_PER_MIN + (pathLengthM - walkedLengthM) / BUS_SPEED_M_PER_MIN,
+  );
   return { distanceM, durationMin };
 }
 
