@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 export const DAY_MODES = [3, 5, 7] as const;
-export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
 
 /** Each field falls back to its default on its own, so one bad value resets nothing else. */
 export const preferencesSchema = z.object({
@@ -9,7 +8,7 @@ export const preferencesSchema = z.object({
   timeAxis: z.boolean().catch(false),
   verticalScroll: z.boolean().catch(false),
   statusEmphasis: z.boolean().catch(true),
-  theme: z.enum(THEME_CHOICES).catch('system'),
+  theme: z.enum(['system', 'light', 'dark']).catch('system'),
   showsWeather: z.boolean().catch(true),
   showsPhoneEvents: z.boolean().catch(false),
 });
