@@ -1,5 +1,8 @@
 import { MINUTES_PER_HOUR } from './dates';
 
+const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff]/;
+const LEFT_TO_RIGHT_MARK = '\u200e';
+
 /** "45 min", "2 h" or "2 h 8 min" */
 export function formatDuration(minuteCount: number): string {
   const hours = Math.floor(minuteCount / MINUTES_PER_HOUR);
@@ -25,5 +28,7 @@ export function formatList(names: readonly string[], maxCount = 4): string {
 
 /** Joins the parts that are present with a middle dot. */
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  const text = parts.filter(Boolean).join(' · ');
+  // An Arabic or Hebrew room would turn the line around and show "10:05–09:20".
+  return RIGHT_TO_LEFT_LETTER.test(text) ? LEFT_TO_RIGHT_MARK + text : text;
 }

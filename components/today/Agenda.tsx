@@ -3,7 +3,6 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { DayNotice } from '@/components/changes/DayNotice';
 import { ReminderPermissionBanner } from '@/components/reminder/ReminderPermissionBanner';
-import { useScreenContentStyle } from '@/components/ui/Screen';
 import { WeatherStrip } from '@/components/weather/WeatherStrip';
 import { useClock } from '@/core/clock';
 import type { IsoDate } from '@/core/dates';
@@ -11,7 +10,7 @@ import { useItemSegments } from '@/domains/item/hooks';
 import { buildAgenda, findFeaturedOccurrence } from '@/domains/schedule/agenda';
 import { useSchedule } from '@/domains/schedule/hooks';
 import { isTakingPlace, listOccurrences } from '@/domains/schedule/occurrences';
-import { SPACING } from '@/tokens/layout';
+import { SCREEN_INSET, SPACING } from '@/tokens/layout';
 
 import { AgendaRow } from './AgendaRow';
 import { NoMoreClasses } from './NoMoreClasses';
@@ -20,7 +19,6 @@ import { useInitialScroll } from './useInitialScroll';
 /** The whole of today: notices, then classes and items in time order. */
 export function Agenda({ today }: { today: IsoDate }) {
   const schedule = useSchedule();
-  const contentStyle = useScreenContentStyle();
   const segments = useItemSegments({ start: today, end: today });
   const occurrences = useMemo(
     () => listOccurrences(schedule, { start: today, end: today }, { includeCancelled: true }),
@@ -29,29 +27,36 @@ export function Agenda({ today }: { today: IsoDate }) {
   const entries = useMemo(() => buildAgenda(occurrences, segments), [occurrences, segments]);
   const featuredKey = useClock((now) => findFeaturedOccurrence(occurrences, now)?.key ?? null);
   const hadClasses = occurrences.some(isTakingPlace);
-  const featuredIndex =
-    featuredKey === null ? null : entries.findIndex(({ key }) => key === featuredKey);
-  const scrollProps = useInitialScroll(hadClasses ? entries.length : 0, featuredIndex);
+  const featuredIndex = entries.findIndex(({ key }) => key === featuredKey);
+  const footerRowIndex = entries.length + 1;
+  const endOfDayRowIndex = hadClasses ? entries.length : 0;
+  const { listProps, measureRow } = useInitialScroll(
+    featuredKey === null ? endOfDayRowIndex : featuredIndex + 1,
+  );
 
   return (
     <FlatList
-      {...scrollProps}
+      {...listProps}
       data={entries}
-      contentContainerStyle={[contentStyle, styles.content]}
+      contentContainerStyle={styles.content}
       ListHeaderComponent={
-        <View style={styles.notices}>
+        <View onLayout={(event) => measureRow(0, event)} style={styles.notices}>
           <ReminderPermissionBanner />
           <DayNotice date={today} />
           <WeatherStrip />
+          {/* Adds a gap under the notices only when one is shown. */}
+          <View />
         </View>
       }
-      renderItem={({ item }) => (
-        <View style={styles.row}>
+      renderItem={({ item, index }) => (
+        <View onLayout={(event) => measureRow(index + 1, event)} style={styles.row}>
           <AgendaRow entry={item} isFeatured={item.key === featuredKey} />
         </View>
       )}
       ListFooterComponent={
-        featuredKey === null ? <NoMoreClasses today={today} hadClasses={hadClasses} /> : null
+        <View onLayout={(event) => measureRow(footerRowIndex, event)} style={styles.footer}>
+          {featuredKey === null && <NoMoreClasses today={today} hadClasses={hadClasses} />}
+        </View>
       }
       ListFooterComponentStyle={styles.footer}
     />
@@ -59,9 +64,8 @@ export function Agenda({ today }: { today: IsoDate }) {
 }
 
 const styles = StyleSheet.create({
-  // Each row brings its own spacing, since the list leaves `gap` out of its scroll offsets.
-  content: { gap: 0, paddingTop: 0 },
+  content: { flexGrow: 1, paddingHorizontal: SCREEN_INSET, paddingBottom: SPACING.md },
   notices: { gap: SPACING.md },
-  row: { paddingTop: SPACING.md },
+  row: { paddingBottom: SPACING.md },
   footer: { flexGrow: 1 },
 });

@@ -36,13 +36,6 @@ export function ClassCard({ occurrence, status, progress = null }: ClassCardProp
       : occurrence.classroom;
   const subtitle = joinDetails(formatter.formatTimeRange(occurrence), location);
 
-  const badge = (
-    <View style={styles.badges}>
-      {status && <StatusLabel {...status} />}
-      {variantLabel && <StatusLabel {...variantLabel} />}
-    </View>
-  );
-
   return (
     <Card isFlush style={!isTakingPlace(occurrence) && styles.notHeld}>
       <Touchable
@@ -55,7 +48,8 @@ export function ClassCard({ occurrence, status, progress = null }: ClassCardProp
           iconColor={course.color}
           title={course.name}
           subtitle={subtitle}
-          badge={badge}
+          status={status && <StatusLabel {...status} />}
+          note={variantLabel && <StatusLabel {...variantLabel} />}
         />
       </Touchable>
       {progress !== null && (
@@ -85,6 +79,5 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.background,
     boxShadow: 'none',
   },
-  badges: { gap: SPACING.xxs },
   progress: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 }));

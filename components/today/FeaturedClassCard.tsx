@@ -7,7 +7,7 @@ import { STATUS_LABELS, VARIANT_LABELS } from '@/components/schedule/statusLabel
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { StatusLabel } from '@/components/ui/StatusLabel';
 import { Text } from '@/components/ui/Text';
-import { createStyles } from '@/components/ui/theme';
+import { createStyles, useIsLargeText } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { useNow } from '@/core/clock';
 import { getEndInstant, getStartInstant } from '@/core/dates';
@@ -23,6 +23,7 @@ import { useOccurrencePress } from './useOccurrencePress';
 export function FeaturedClassCard({ occurrence }: { occurrence: Occurrence }) {
   const { course, classroom, instructor, place } = occurrence;
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const now = useNow();
   const { formatTimeRange } = useFormatter();
   const { pressProps, actionsSheet } = useOccurrencePress(occurrence);
@@ -45,7 +46,11 @@ export function FeaturedClassCard({ occurrence }: { occurrence: Occurrence }) {
       >
         <View style={styles.statusRow}>
           <View style={styles.pill}>
-            <StatusLabel icon={status.icon} label={heading} tone="onAccent" />
+            <StatusLabel
+              icon={status.icon}
+              label={isLargeText ? heading.replace(' · ', '\n') : heading}
+              tone="onAccent"
+            />
           </View>
           <Text variant="caption" font="mono" tone="onAccent">
             {countdown}
@@ -61,14 +66,20 @@ export function FeaturedClassCard({ occurrence }: { occurrence: Occurrence }) {
           {variantLabel && <StatusLabel {...variantLabel} tone="onAccent" />}
         </View>
       </Touchable>
-      {isOngoing && (
-        <ProgressBar
-          label={`${course.name} progress`}
-          progress={getProgress(occurrence, now)}
-          isOnAccent
-        />
+      {(isOngoing || place) && (
+        <View style={styles.footer}>
+          {isOngoing && (
+            <View style={styles.progress}>
+              <ProgressBar
+                label={`${course.name} progress`}
+                progress={getProgress(occurrence, now)}
+                isOnAccent
+              />
+            </View>
+          )}
+          {place && <NavigateButton place={place} label={course.name} variant="onAccent" />}
+        </View>
       )}
-      {place && <NavigateButton place={place} label={course.name} variant="onAccent" />}
       {actionsSheet}
     </View>
   );
@@ -97,5 +108,7 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADII.control,
     backgroundColor: colors.accentFillDeep,
   },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.lg },
+  progress: { flexGrow: 1, minWidth: '40%' },
   titles: { gap: SPACING.xs },
 }));

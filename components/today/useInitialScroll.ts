@@ -1,55 +1,62 @@
 import { useRef } from 'react';
-import type { FlatList } from 'react-native';
+import type {
+  FlatList,
+  LayoutChangeEvent,
+  NativeScrollEvent,
+  NativeSyntheticEvent,
+} from 'react-native';
 
-import { useIsLargeText } from '@/components/ui/theme';
 import type { AgendaEntry } from '@/domains/schedule/agenda';
-import { SPACING } from '@/tokens/layout';
+
+const ROWS_AFTER_TARGET = 5;
+
+function sumHeights(heights: number[]): number {
+  return heights.reduce((sum, height) => sum + height, 0);
+}
 
 /**
- * List props that keep the featured class and the entry after it in view while the list's content
- * settles, until the student touches it. With no featured class, the end of the day is shown.
+ * Scrolls just far enough to show the row at `targetIndex` and the one after it. It keeps doing so
+ * while rows are measured and the weather arrives, until the student touches or scrolls the list.
+ * The header is row 0, the entries follow, and the footer is last.
  */
-export function useInitialScroll(entryCount: number, featuredIndex: number | null) {
+export function useInitialScroll(targetIndex: number) {
   const listRef = useRef<FlatList<AgendaEntry>>(null);
-  const wasTouched = useRef(false);
-  const isLargeText = useIsLargeText();
-  const lastIndex = entryCount - 1;
+  const layout = useRef({
+    viewportHeight: 0,
+    rowHeights: [] as number[],
+    offset: 0,
+    isActive: true,
+  });
 
-  function scrollToFeatured() {
-    if (wasTouched.current || entryCount === 0) return;
-    if (featuredIndex === null) {
-      listRef.current?.scrollToIndex({ index: lastIndex, viewPosition: 0.3, animated: false });
-    } else if (isLargeText) {
-      listRef.current?.scrollToIndex({ index: featuredIndex, animated: false });
-    } else {
-      // Aligning with the bottom edge scrolls no further than needed.
-      const index = Math.min(featuredIndex + 1, lastIndex);
-      listRef.current?.scrollToIndex({
-        index,
-        viewPosition: 1,
-        viewOffset: -SPACING.lg,
-        animated: false,
-      });
-    }
+  function scrollToTarget() {
+    const { viewportHeight, rowHeights, isActive } = layout.current;
+    if (!isActive || viewportHeight === 0) return;
+    const top = sumHeights(rowHeights.slice(0, targetIndex));
+    const bottom = sumHeights(rowHeights.slice(0, targetIndex + 2));
+    layout.current.offset = Math.min(top, Math.max(0, bottom - viewportHeight));
+    listRef.current?.scrollToOffset({ offset: layout.current.offset, animated: false });
   }
 
-  // The rows' own layout events arrive after the list's.
-  const scheduleScroll = () => requestAnimationFrame(scrollToFeatured);
+  function measureRow(rowIndex: number, event: LayoutChangeEvent) {
+    layout.current.rowHeights[rowIndex] = event.nativeEvent.layout.height;
+    scrollToTarget();
+  }
 
-  return {
+  const listProps = {
     ref: listRef,
-    // A row can be scrolled to only once it has been measured.
-    initialNumToRender: (featuredIndex ?? lastIndex) + 6,
-    onContentSizeChange: scheduleScroll,
-    onScrollToIndexFailed: ({
-      index,
-      averageItemLength,
-    }: {
-      index: number;
-      averageItemLength: number;
-    }) => listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false }),
-    onTouchStart: () => {
-      wasTouched.current = true;
+    initialNumToRender: targetIndex + ROWS_AFTER_TARGET,
+    onLayout(event: LayoutChangeEvent) {
+      layout.current.viewportHeight = event.nativeEvent.layout.height;
+      scrollToTarget();
+    },
+    onTouchStart() {
+      layout.current.isActive = false;
+    },
+    // A screen reader scrolls without a touch.
+    onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+      if (nativeEvent.contentOffset.y > layout.current.offset + 1) layout.current.isActive = false;
     },
   };
+
+  return { listProps, measureRow };
 }

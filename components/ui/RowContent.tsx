@@ -16,8 +16,12 @@ export interface RowContentProps {
   iconColor?: string;
   /** The current setting, at the row's end. With large text it moves under the title. */
   value?: string | null;
-  /** A status that is placed as `value` is. */
+  /** A control or a status that is placed as `value` is. */
   badge?: ReactNode;
+  /** A status at the end of the title's line, which leaves the subtitle the full width. */
+  status?: ReactNode;
+  /** A further line under the subtitle. */
+  note?: ReactNode;
   isDestructive?: boolean;
 }
 
@@ -27,7 +31,7 @@ export function describeRow({ title, subtitle, value }: RowContentProps): string
 
 /** The icon and text that every kind of row shares. */
 export function RowContent(props: RowContentProps) {
-  const { title, subtitle, icon, iconColor, value, badge, isDestructive } = props;
+  const { title, subtitle, icon, iconColor, value, badge, status, note, isDestructive } = props;
   const isLargeText = useIsLargeText();
   const valueText = value ? (
     <Text
@@ -47,16 +51,21 @@ export function RowContent(props: RowContentProps) {
         <IconTile icon={icon} color={iconColor} tone={isDestructive ? 'danger' : 'neutral'} />
       )}
       <View style={styles.text}>
-        <Text font="semibold" tone={isDestructive ? 'danger' : 'text'}>
-          {title}
-        </Text>
+        <View style={styles.titleLine}>
+          <Text font="semibold" tone={isDestructive ? 'danger' : 'text'} style={styles.title}>
+            {title}
+          </Text>
+          {!isLargeText && status}
+        </View>
         {subtitle ? (
           <Text variant="caption" tone="muted">
             {subtitle}
           </Text>
         ) : null}
+        {note}
         {isLargeText && valueText}
         {isLargeText && badge}
+        {isLargeText && status}
       </View>
       {!isLargeText && valueText}
       {!isLargeText && badge}
@@ -77,5 +86,7 @@ export const rowStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   text: { flex: 1, gap: SPACING.xxs },
+  titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  title: { flex: 1 },
   value: { maxWidth: '45%', textAlign: 'right' },
 });

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '@/tokens/layout';
+import { LARGE_FONT_SCALE, TEXT_STYLES } from '@/tokens/typography';
 
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
@@ -14,9 +15,12 @@ export interface StatusLabelProps {
 
 /** A status as an icon and a word, so that it never depends on colour alone. */
 export function StatusLabel({ icon, label, tone = 'muted' }: StatusLabelProps) {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.status}>
-      <Icon icon={icon} size="small" tone={tone} />
+      <View style={[styles.icon, { height: TEXT_STYLES.caption.lineHeight * fontScale }]}>
+        <Icon icon={icon} size={fontScale >= LARGE_FONT_SCALE ? 'medium' : 'small'} tone={tone} />
+      </View>
       <Text variant="caption" font="semibold" tone={tone} style={styles.label}>
         {label}
       </Text>
@@ -25,6 +29,8 @@ export function StatusLabel({ icon, label, tone = 'muted' }: StatusLabelProps) {
 }
 
 const styles = StyleSheet.create({
-  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, maxWidth: '100%' },
+  status: { flexDirection: 'row', gap: SPACING.xs, maxWidth: '100%' },
+  // One line high, so that it stays beside the first line of a label that wraps.
+  icon: { justifyContent: 'center' },
   label: { flexShrink: 1 },
 });

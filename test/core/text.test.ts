@@ -1,4 +1,4 @@
-import { formatCount, formatDuration, formatList } from '@/core/text';
+import { formatCount, formatDuration, formatList, joinDetails } from '@/core/text';
 
 test.each([
   [45, '45 min'],
@@ -14,4 +14,8 @@ test('a count of one takes the singular', () => {
 
 test('a list past maxCount counts the remaining names', () => {
   expect(formatList(['A', 'B', 'C', 'D', 'E'])).toBe('A, B, C and 2 more');
+});
+
+test('details with a right-to-left room stay left to right', () => {
+  expect(joinDetails('09:20–10:05', 'قاعة')).toBe('\u200e09:20–10:05 · قاعة');
 });
