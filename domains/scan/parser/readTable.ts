@@ -31,7 +31,7 @@ function splitLinesAtDays(sheet: Sheet, bands: readonly DayBand[]): Sheet {
 }
 
 function readCells(sheet: Sheet, bands: readonly DayBand[], axis: TimeAxis | null): Table {
-  const cells = findCells(sheet, bands, axis?.slots ?? []);
+  const cells = findCells(sheet, bands, axis);
   return { sheet, axis, cells, sessions: buildSessions(readCellFields(sheet, cells), axis) };
 }
 

@@ -23,7 +23,10 @@ function findTickPositions(labels: readonly Span[], edges: AxisEdges): number[] 
   const pitch = getPitch(labels);
   const centers = labels.map(getCenter);
   const offset = findEdgeOffset(centers, [...edges.gutter, ...edges.body], {
-    start: -MAX_OFFSET_BEFORE * pitch,
+    start: Math.max(
+      -MAX_OFFSET_BEFORE * pitch,
+      Math.min(edges.start - (centers[0] ?? 0), -MAX_OFFSET_AFTER * pitch),
+    ),
     end: MAX_OFFSET_AFTER * pitch,
   });
   const rulings = isRuled(labels, edges.gutter) ? edges.gutter.map(getCenter) : [];

@@ -1,7 +1,6 @@
-import { findBestChain, getMedian, listAdjacentPairs, sortBy } from '../collections';
-import { hasInk } from '../picture/edges';
+import { findBestChain, sortBy } from '../collections';
 import { orientLine, sliceLine, type Line, type Region, type Sheet } from '../picture/sheet';
-import { createSpanAround, getCenter, getLength, getOverlap } from '../span';
+import { getCenter, getOverlap } from '../span';
 import { parsePeriodNumber, removeClockTimes, type PeriodNumber } from './axisLabels';
 
 const MAX_LABEL_COUNT = 100;
@@ -9,7 +8,6 @@ const MAX_NUMBER_STEP = 6;
 const SKIPPED_NUMBER_PENALTY = 0.15;
 /** Bare numbers that start at this value or later are hours, not periods. */
 const MIN_FIRST_HOUR = 6;
-const MAX_EXTRAPOLATED_COUNT = 6;
 
 export type NumberLabel = PeriodNumber & Region & { isInferred: boolean };
 
@@ -61,57 +59,4 @@ export function isHourSequence(labels: readonly NumberLabel[]): boolean {
     (labels[0]?.first ?? 0) >= MIN_FIRST_HOUR &&
     labels.every(({ first, last, isExplicit }) => first === last && !isExplicit)
   );
-}
-
-function countLabels(first: NumberLabel, second: NumberLabel): number {
-  return Math.max(1, Math.round((second.first - first.first) / (first.last - first.first + 1)));
-}
-
-function shiftLabel(label: NumberLabel, count: number, pitch: number): NumberLabel {
-  const change = count * (label.last - label.first + 1);
-  return {
-    ...label,
-    first: label.first + change,
-    last: label.last + change,
-    along: createSpanAround(getCenter(label.along) + count * pitch, getLength(label.along)),
-    isInferred: true,
-  };
-}
-
-/** Adds the thin digits that recognition missed. The axis begins at `alongStart`. */
-export function addMissingNumbers(
-  sheet: Sheet,
-  labels: readonly NumberLabel[],
-  alongStart: number,
-): NumberLabel[] {
-  const [first, last] = [labels[0], labels.at(-1)];
-  if (!first || !last || first === last) return [...labels];
-  const pairs = listAdjacentPairs(labels);
-  const getPitch = ([previous, next]: [NumberLabel, NumberLabel]) =>
-    (getCenter(next.along) - getCenter(previous.along)) / countLabels(previous, next);
-  const pitch = getMedian(pairs.map(getPitch));
-
-  const extrapolate = (origin: NumberLabel, sign: 1 | -1) => {
-    const added: NumberLabel[] = [];
-    for (let count = 1; count <= MAX_EXTRAPOLATED_COUNT; count++) {
-      const label = shiftLabel(origin, sign * count, pitch);
-      const isOtherText = sheet.lines.some(
-        ({ text, across, along }) =>
-          text.length > (label.isExplicit ? 10 : 2) &&
-          removeClockTimes(text) === text &&
-          getOverlap(across, label.across) > 0 &&
-          getOverlap(along, label.along) > 0,
-      );
-      if (label.first < 1 || label.along.start < alongStart || isOtherText) break;
-      if (!hasInk(sheet, label, 'across')) break;
-      added.push(label);
-    }
-    return added;
-  };
-  const inner = pairs.flatMap((pair) =>
-    Array.from({ length: countLabels(...pair) }, (_, count) =>
-      count === 0 ? pair[0] : shiftLabel(pair[0], count, getPitch(pair)),
-    ),
-  );
-  return [...extrapolate(first, -1).reverse(), ...inner, last, ...extrapolate(last, 1)];
 }

@@ -26,9 +26,12 @@ export interface TimeAxis {
   slots: Slot[];
 }
 
-/** The edges that cross the axis labels' own lane, and those that cross any day. */
 export interface AxisEdges {
+  /** Where the weekday headers end. */
+  start: number;
+  /** The edges that cross the lane of the axis labels. */
   gutter: Edge[];
+  /** The edges that cross any day. */
   body: Edge[];
 }
 
@@ -70,7 +73,14 @@ export function findSlotSpans(labels: readonly Span[], edges: AxisEdges): Span[]
     edges.body,
     { start: -0.15 * pitch, end: 0.4 * pitch },
   );
-  const rulings = hasRulings ? edges.gutter.map(getCenter) : [];
+  const rulings = (hasRulings ? edges.gutter.map(getCenter) : []).filter(
+    (ruling) =>
+      !labels.some(
+        (label) =>
+          Math.abs(ruling - getCenter(label)) < getLength(label) / 2 - 2 &&
+          getLength(label) < pitch / 2,
+      ),
+  );
   return centers.map((center, index) => {
     const [previous, next] = [centers[index - 1], centers[index + 1]];
     const reach = Math.max(pitch, center - (previous ?? center), (next ?? center) - center);

@@ -1,18 +1,20 @@
-import { getMedian, getShare } from '../collections';
-import { findEdges } from '../picture/edges';
-import type { Line, Sheet } from '../picture/sheet';
-import { getCenter, getLength, uniteSpans } from '../span';
+import { getMedian, getShare, listAdjacentPairs } from '../collections';
+import { findEdges, type Edge } from '../picture/edges';
+import type { Line, Region, Sheet } from '../picture/sheet';
+import { getCenter, getLength, uniteSpans, type Span } from '../span';
 import type { DayBand } from '../weekdays/dayBands';
 import { buildContinuousAxis } from './continuousAxis';
-import { addMissingNumbers, isHourSequence, readNumberLabels } from './numberLabels';
+import { addMissingNumbers } from './missingNumbers';
+import { isHourSequence, readNumberLabels } from './numberLabels';
 import { buildPeriodAxis } from './periodAxis';
-import type { TimeAxis } from './slots';
-import { readTimeLabels } from './timeLabels';
+import { isRuled, type TimeAxis } from './slots';
+import { expandShortRanges, readTimeLabels } from './timeLabels';
 
 /** The axis lies within this distance of the first day, in day widths plus line heights. */
 const GUTTER_DAY_WIDTHS = 1.5;
 const GUTTER_LINE_HEIGHTS = 5;
 const MIN_LABEL_COUNT = 2;
+const MIN_RULING_RATIO = 0.25;
 
 /** The position where the weekday headers end and the cells begin. */
 export function getBodyStart(bands: readonly DayBand[]): number {
@@ -31,21 +33,52 @@ export function listGutterLines(sheet: Sheet, bands: readonly DayBand[]): Line[]
   );
 }
 
+/** The edges in the labels' own lane, without the faint halos and strokes of the labels. */
+function findGutterEdges(sheet: Sheet, labels: readonly Region[], end: number): Edge[] {
+  const start = Math.max(
+    0,
+    uniteSpans(labels.map(({ across }) => across)).start - sheet.textHeight / 3,
+  );
+  const edges = findEdges(sheet, { start, end });
+  const usualStrength = getMedian(edges.map(({ strength }) => strength));
+  return edges.filter(({ strength }) => strength >= usualStrength * MIN_RULING_RATIO);
+}
+
+/** The ruled rows of the axis that can hold a label, or none if it has no rulings. */
+function listRows(sheet: Sheet, labels: readonly Region[], edges: readonly Edge[]): Span[] {
+  if (
+    !isRuled(
+      labels.map(({ along }) => along),
+      edges,
+    )
+  )
+    return [];
+  return listAdjacentPairs(edges.map(getCenter))
+    .map(([start, end]) => ({ start, end }))
+    .filter((row) => getLength(row) > sheet.textHeight);
+}
+
 /** Reads the periods or times beside the days. Returns null if there are too few labels. */
 export function findTimeAxis(sheet: Sheet, bands: readonly DayBand[]): TimeAxis | null {
-  const lines = listGutterLines(sheet, bands);
-  const allTimes = readTimeLabels(sheet, lines);
-  const allNumbers = readNumberLabels(sheet, lines);
-  const times = allTimes.length >= MIN_LABEL_COUNT ? allTimes : [];
-  const hasNumbers = allNumbers.length >= Math.max(MIN_LABEL_COUNT, times.length / 5);
-  const numbers = hasNumbers ? addMissingNumbers(sheet, allNumbers, getBodyStart(bands)) : [];
-  if (times.length === 0 && numbers.length === 0) return null;
+  const lines = expandShortRanges(listGutterLines(sheet, bands));
+  const keepIfAtLeast = <T>(labels: T[], minCount: number) =>
+    labels.length >= minCount ? labels : [];
+  const times = keepIfAtLeast(readTimeLabels(sheet, lines), MIN_LABEL_COUNT);
+  const readNumbers = keepIfAtLeast(
+    readNumberLabels(sheet, lines),
+    Math.max(MIN_LABEL_COUNT, times.length / 5),
+  );
+  if (times.length === 0 && readNumbers.length === 0) return null;
 
-  const lane = {
-    start: uniteSpans([...times, ...numbers].map(({ across }) => across)).start,
-    end: bands[0]?.across.start ?? 0,
-  };
-  const edges = { gutter: findEdges(sheet, lane), body: bands.flatMap((band) => band.edges) };
+  const start = getBodyStart(bands);
+  const gutter = findGutterEdges(sheet, [...times, ...readNumbers], bands[0]?.across.start ?? 0);
+  const edges = { start, gutter, body: bands.flatMap((band) => band.edges) };
+  const numbers = addMissingNumbers(
+    sheet,
+    readNumbers,
+    listRows(sheet, readNumbers, gutter),
+    start,
+  );
   const hasRanges = getShare(times, ({ end }) => end !== null) >= 0.5;
   if (isHourSequence(numbers) && numbers.length > times.length) {
     const ticks = numbers.map(({ along, first }) => ({ along, minutes: first * 60 }));

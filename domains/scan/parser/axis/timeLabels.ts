@@ -45,7 +45,7 @@ function joinWrappedTimes(lines: readonly Line[]): Line[] {
 }
 
 /** Rewrites "0800-0850", and "8-9" where it means hours and not periods 8 and 9. */
-function expandShortRanges(lines: readonly Line[]): Line[] {
+export function expandShortRanges(lines: readonly Line[]): Line[] {
   const ranges = lines.flatMap(({ text }) => {
     const match = BARE_HOUR_RANGE.exec(text);
     return match ? [{ first: Number(match[1]), last: Number(match[2]) }] : [];
@@ -59,7 +59,7 @@ function expandShortRanges(lines: readonly Line[]): Line[] {
 }
 
 function listTokens(sheet: Sheet, lines: readonly Line[]): TimeToken[] {
-  return expandShortRanges(joinWrappedTimes(lines)).flatMap((line) => {
+  return joinWrappedTimes(lines).flatMap((line) => {
     const times = findClockTimes(line.text);
     const getSeparator = (first: { endIndex: number }, second: { startIndex: number }) =>
       line.text.slice(first.endIndex, second.startIndex);

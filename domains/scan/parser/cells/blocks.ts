@@ -1,16 +1,20 @@
 import type { Slot } from '../axis/slots';
 import { findClockTimes } from '../clockTimes';
 import { hasNameLine } from '../fields/rows';
-import { getColorDistance, type Sheet } from '../picture/sheet';
-import { containsPosition, getCenter, getLength } from '../span';
-import { isSameColor, mergeSegments, type Segment } from './segments';
+
+import { containsPosition, getCenter, getLength, getOverlap } from '../span';
+import { isSameColor, isSimilarColor, mergeSegments, type Segment } from './segments';
 import type { TableStyle } from './tableStyle';
 
-/** An edge this much weaker than the table's rulings is a seam or a spreadsheet's guide. */
+/** An edge this much weaker than a block's outline or the table's rulings is not a border. */
 const MAX_FAINT_RATIO = 0.2;
-/** Stripes and gradients change a block's median color by up to this distance. */
-const SIMILAR_COLOR_DISTANCE = 24;
+/** In line heights. */
+const MAX_PARAGRAPH_GAP = 0.6;
+/** In line heights. */
 const MIN_TEXT_OVERHANG = 0.25;
+/** In period lengths. */
+const MIN_PERIOD_INSET = 0.25;
+const MAX_FRAGMENT_LENGTH = 0.6;
 
 function hasTimeRange({ lines }: Segment): boolean {
   return lines.some(({ text }) => findClockTimes(text).length >= 2);
@@ -25,32 +29,67 @@ function isStruckThrough(first: Segment, next: Segment): boolean {
   );
 }
 
-/** Rejoins the segments of one block that a line drawn over it has cut apart. */
+function findPeriod(periods: readonly Slot[], position: number): Slot | undefined {
+  return periods.find(({ along }) => containsPosition(along, position));
+}
+
+function isInsidePeriod(periods: readonly Slot[], position: number): boolean {
+  const along = findPeriod(periods, position)?.along;
+  if (!along) return false;
+  return (
+    Math.min(position - along.start, along.end - position) > getLength(along) * MIN_PERIOD_INSET
+  );
+}
+
+/** Whether `segment` is a badge or a sub-row with only details, in the same period as `other`. */
+function isDetailOf(segment: Segment, other: Segment, periods: readonly Slot[]): boolean {
+  const period = findPeriod(periods, getCenter(segment.along));
+  return (
+    period !== undefined &&
+    getLength(segment.along) < MAX_FRAGMENT_LENGTH * getLength(period.along) &&
+    containsPosition(period.along, getCenter(other.along)) &&
+    segment.lines.length > 0 &&
+    !hasNameLine(segment.lines)
+  );
+}
+
+function isOneParagraph(first: Segment, next: Segment): boolean {
+  return first.lines.some(({ along, box }) =>
+    next.lines.some((line) => getOverlap(along, line.along) > -MAX_PARAGRAPH_GAP * box.height),
+  );
+}
+
+function isSameBlock(
+  first: Segment,
+  next: Segment,
+  style: TableStyle,
+  periods: readonly Slot[],
+): boolean {
+  if (isDetailOf(first, next, periods) || isDetailOf(next, first, periods)) return true;
+  if (!isSimilarColor(first.fill, next.fill)) return false;
+  const strength = first.endEdge?.strength ?? 0;
+  const isFilled = style.isBlockFill(first.fill) && style.isBlockFill(next.fill);
+  if (isStruckThrough(first, next)) return true;
+  if (!isFilled && strength < style.rulingStrength * MAX_FAINT_RATIO) return true;
+
+  const hasOneName = !hasNameLine(first.lines) || !hasNameLine(next.lines);
+  const isContinued = hasOneName || isOneParagraph(first, next);
+  if (isFilled && isContinued && hasTimeRange(first) && !hasTimeRange(next)) return true;
+  if (!isSameColor(first.fill, next.fill)) return false;
+
+  const isFaint = strength < (first.startEdge?.strength ?? 0) * MAX_FAINT_RATIO;
+  if (isInsidePeriod(periods, first.along.end)) return hasOneName || isFaint;
+  return isFilled && (hasOneName || (isFaint && isContinued));
+}
+
+/**
+ * Rejoins the segments of a block that a grid line, a divider or a badge has cut apart.
+ * `periods` is empty on a continuous axis.
+ */
 export function mergeBlocks(
-  sheet: Sheet,
   segments: readonly Segment[],
   style: TableStyle,
-  slots: readonly Slot[],
+  periods: readonly Slot[],
 ): Segment[] {
-  const findSlot = ({ along }: Segment) =>
-    slots.find((slot) => containsPosition(slot.along, getCenter(along)));
-  const isFragment = (segment: Segment, other: Segment) =>
-    segment.lines.length > 0 &&
-    !hasNameLine(segment.lines) &&
-    getLength(segment.along) < 0.55 * getLength(findSlot(segment)?.along ?? segment.along) &&
-    findSlot(segment) === findSlot(other);
-
-  return mergeSegments(segments, (first, next) => {
-    if (isFragment(first, next) || isFragment(next, first)) return true;
-    if (getColorDistance(first.fill, next.fill) > SIMILAR_COLOR_DISTANCE) return false;
-    if (isStruckThrough(first, next)) return true;
-    const isFilled = !style.isBackground(first.fill) && !style.isBackground(next.fill);
-    if (isFilled && hasTimeRange(first) && !hasTimeRange(next) && !hasNameLine(first.lines))
-      return true;
-    if (!isSameColor(first.fill, next.fill)) return false;
-    const isFaint = (first.endEdge?.strength ?? 0) < style.rulingStrength * MAX_FAINT_RATIO;
-    const isOneEmpty = first.lines.length === 0 || next.lines.length === 0;
-    if (!isFilled) return isFaint && isOneEmpty && getLength(next.along) < sheet.textHeight;
-    return isOneEmpty || (hasTimeRange(first) && !hasTimeRange(next) && next.lines.length === 1);
-  });
+  return mergeSegments(segments, (first, next) => isSameBlock(first, next, style, periods));
 }

@@ -11,6 +11,8 @@ import {
 import { containsPosition, getCenter, getLength, getOverlap, type Span } from '../span';
 
 const SAME_COLOR_DISTANCE = 7;
+/** Stripes, gradients and shadows change a median color by up to this distance. */
+const SIMILAR_COLOR_DISTANCE = 24;
 
 /** The part of a lane between two neighboring edges. */
 export interface Segment extends Region {
@@ -23,6 +25,10 @@ export interface Segment extends Region {
 
 export function isSameColor(first: Color, second: Color): boolean {
   return getColorDistance(first, second) <= SAME_COLOR_DISTANCE;
+}
+
+export function isSimilarColor(first: Color, second: Color): boolean {
+  return getColorDistance(first, second) <= SIMILAR_COLOR_DISTANCE;
 }
 
 /** Cuts `lane` at `edges`, and returns the segments that reach into `extent`. */

@@ -1,14 +1,15 @@
 import type { Slot } from '../axis/slots';
-import { findBest, getShare, groupRuns, listAdjacentPairs, sortBy } from '../collections';
+import { findBest, getMedian, groupRuns, sortBy } from '../collections';
 import { hasNameLine } from '../fields/rows';
 import type { Line } from '../picture/sheet';
-import { containsPosition, getCenter, getLength, getOverlap, uniteSpans } from '../span';
+import { containsPosition, getCenter, getOverlap, uniteSpans, type Span } from '../span';
 import type { Segment } from './segments';
 
 /** In line heights. */
 const MIN_PARAGRAPH_GAP = 0.6;
-/** In slot lengths. */
-const MAX_OFFSET_DIFFERENCE = 0.2;
+const BORDER_TOLERANCE = 0.5;
+/** In border tolerances. */
+const MAX_TOP_PADDING = 4;
 
 function findNearestSlot(slots: readonly Slot[], lines: readonly Line[]): Slot | undefined {
   const center = getCenter(uniteSpans(lines.map(({ along }) => along)));
@@ -32,55 +33,72 @@ export function splitBySlot(segment: Segment, slots: readonly Slot[]): Segment[]
   }));
 }
 
+function findNearestBorder(
+  borders: readonly number[],
+  position: number,
+  tolerance: number,
+): number | null {
+  const border = findBest(borders, (other) => -Math.abs(other - position));
+  return border !== undefined && Math.abs(border - position) <= tolerance ? border : null;
+}
+
+/** The borders between `paragraphs`, if all are top-aligned or all are centered in whole slots. */
+function findParagraphBorders(
+  block: Span,
+  paragraphs: readonly Span[],
+  borders: readonly number[],
+  tolerance: number,
+): number[] | null {
+  const padding = (paragraphs[0]?.start ?? 0) - block.start;
+  const topAligned = paragraphs
+    .slice(1)
+    .map(({ start }) => findNearestBorder(borders, start - padding, tolerance));
+  let position: number | null = block.start;
+  const centered = paragraphs.map((paragraph) => {
+    position =
+      position === null
+        ? null
+        : findNearestBorder(borders, 2 * getCenter(paragraph) - position, 2 * tolerance);
+    return position;
+  });
+  const endsWithBlock = Math.abs((centered.pop() ?? Infinity) - block.end) <= 2 * tolerance;
+  const inner = endsWithBlock
+    ? centered
+    : padding < MAX_TOP_PADDING * tolerance
+      ? topAligned
+      : [null];
+  return inner.every((border) => border !== null) ? inner : null;
+}
+
 /**
- * Splits touching cells of one color. Their paragraphs each have a name, and each has the same
- * position within its own slot.
+ * Splits touching cells of one color. Each of their paragraphs looks like a whole cell of this
+ * table, which has `usualLineCount` lines, and lines up with the `borders` of the axis.
  */
-export function splitRepeatedParagraphs(segment: Segment, slots: readonly Slot[]): Segment[] {
+export function splitParagraphs(
+  segment: Segment,
+  borders: readonly number[],
+  usualLineCount: number,
+): Segment[] {
+  const getSpan = (lines: readonly Line[]) => uniteSpans(lines.map(({ along }) => along));
   const paragraphs = groupRuns(
     sortBy(segment.lines, ({ along }) => along.start),
-    (_, line, run) =>
-      getOverlap(uniteSpans(run.map(({ along }) => along)), line.along) >
-      -MIN_PARAGRAPH_GAP * line.box.height,
-  ).flatMap((lines) => {
-    const along = uniteSpans(lines.map((line) => line.along));
-    const slot = slots.find((other) => containsPosition(other.along, along.start + 1));
-    return slot ? { lines, along, slot: slot.along } : [];
-  });
-  const isRepeated = getShare(listAdjacentPairs(paragraphs), ([first, next]) => {
-    const tolerance = MAX_OFFSET_DIFFERENCE * getLength(first.slot);
-    const shift = next.slot.start - first.slot.start;
-    const offsets = [
-      next.along.start - first.along.start,
-      getCenter(next.along) - getCenter(first.along),
-    ];
-    return (
-      shift > 0 &&
-      offsets.some((offset) => Math.abs(offset - shift) < tolerance) &&
-      Math.abs(first.lines.length - next.lines.length) <= 1 &&
-      hasNameLine(first.lines) &&
-      hasNameLine(next.lines)
-    );
-  });
-  const [first] = paragraphs;
-  if (
-    !first ||
-    isRepeated < 1 ||
-    first.slot.start - segment.along.start > getLength(first.slot) / 2
-  ) {
-    return [segment];
-  }
-  return paragraphs.map(({ lines, slot }, index) => {
-    const next = paragraphs[index + 1];
-    return {
-      ...segment,
-      along: {
-        start: index === 0 ? segment.along.start : slot.start,
-        end: next?.slot.start ?? segment.along.end,
-      },
-      lines,
-      startEdge: index === 0 ? segment.startEdge : null,
-      endEdge: next ? null : segment.endEdge,
-    };
-  });
+    (_, line, run) => getOverlap(getSpan(run), line.along) > -MIN_PARAGRAPH_GAP * line.box.height,
+  );
+  const minLineCount = Math.max(Math.min(usualLineCount, 2), usualLineCount - 1);
+  const isWholeCell = (lines: Line[]) => lines.length >= minLineCount && hasNameLine(lines);
+  if (paragraphs.length < 2 || !paragraphs.every(isWholeCell)) return [segment];
+
+  const tolerance = getMedian(segment.lines.map(({ box }) => box.height)) * BORDER_TOLERANCE;
+  const inner = findParagraphBorders(segment.along, paragraphs.map(getSpan), borders, tolerance);
+  if (!inner) return [segment];
+  return paragraphs.map((lines, index) => ({
+    ...segment,
+    along: {
+      start: inner[index - 1] ?? segment.along.start,
+      end: inner[index] ?? segment.along.end,
+    },
+    lines,
+    startEdge: index === 0 ? segment.startEdge : null,
+    endEdge: index === inner.length ? segment.endEdge : null,
+  }));
 }

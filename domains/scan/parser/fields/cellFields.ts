@@ -12,7 +12,7 @@ import { countLetters } from '../text';
 import type { ScannedWeeks } from '../types';
 import { findNameRow, readCourseName, type CourseName, type NameContext } from './courseName';
 import { readRows, type Field, type Row } from './rows';
-import { isBreak, isCourseCode } from './vocabulary';
+import { hasRoomNumber, isBreak, isCourseCode } from './vocabulary';
 
 const INK_SAMPLES_PER_SIDE = 16;
 const INK_QUANTILE = 0.96;
@@ -72,10 +72,10 @@ function findUsualNameIndex(rowLists: readonly Row[][], rowCount: number): numbe
 function readClassroom(details: readonly Field[]): string | null {
   const markedIndex = details.findIndex(({ text }) => text.startsWith('@'));
   if (markedIndex < 0) {
+    const isLikelyRoom = ({ kind, text }: Field) =>
+      kind === 'code' || (kind === 'text' && hasRoomNumber(text));
     return (
-      details.find(({ kind }) => kind === 'room')?.text ??
-      details.find(({ kind }) => kind === 'code')?.text ??
-      null
+      (details.find(({ kind }) => kind === 'room') ?? details.find(isLikelyRoom))?.text ?? null
     );
   }
   const [marked, next] = details.slice(markedIndex);
@@ -98,9 +98,22 @@ function readWeeks(rows: readonly Row[]): ScannedWeeks | null {
   return numbers || parity ? { numbers, parity } : null;
 }
 
-/** Reads the fields of every cell. Breaks and cells without a name are left out. */
+/** Portals list the courses of different weeks in one cell, each with the same sequence of rows. */
+function splitStackedCourses(rows: readonly Row[]): Row[][] {
+  const weekIndexes = rows.flatMap(({ weeks }, index) => (weeks ? index : []));
+  const offset = weekIndexes[0] ?? 0;
+  const starts = weekIndexes
+    .map((index) => index - offset)
+    .filter((start) => start > offset && rows[start]?.fields[0]?.kind === rows[0]?.fields[0]?.kind);
+  return [0, ...starts].map((start, index) => rows.slice(start, starts[index]));
+}
+
+/** Reads the fields of every course in `cells`. Breaks and cells without a name are left out. */
 export function readCellFields(sheet: Sheet, cells: readonly Cell[]): CellFields[] {
-  const rowLists = cells.map(({ lines }) => readRows(lines));
+  const entries = cells.flatMap((cell) =>
+    splitStackedCourses(readRows(cell.lines)).map((rows) => ({ cell, rows })),
+  );
+  const rowLists = entries.map(({ rows }) => rows);
   const usesCourseCodes =
     getShare(rowLists, (rows) => isCourseCode(rows[0]?.fields[0]?.text ?? '')) >= 0.5;
   const rowCounts = new Set(rowLists.map((rows) => rows.length));
@@ -108,8 +121,7 @@ export function readCellFields(sheet: Sheet, cells: readonly Cell[]): CellFields
     [...rowCounts].map((count) => [count, findUsualNameIndex(rowLists, count)]),
   );
 
-  return cells.flatMap((cell, index) => {
-    const rows = rowLists[index] ?? [];
+  return entries.flatMap(({ cell, rows }) => {
     const text = rows.map((row) => row.text).join('\n');
     const rowIndex = nameIndexes.get(rows.length) ?? null;
     const name = readCourseName(rows, {

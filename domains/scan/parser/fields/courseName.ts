@@ -3,6 +3,7 @@ import { countLetters, estimateWidth, hasCjk } from '../text';
 import type { Row } from './rows';
 import {
   endsWithConnector,
+  hasRoomNumber,
   hasSubjectEnding,
   isCjkPersonName,
   isCourseCode,
@@ -10,13 +11,15 @@ import {
 } from './vocabulary';
 
 /** A later row is the name if it is this much taller than the first candidate. */
-const TITLE_HEIGHT_RATIO = 1.35;
+const TITLE_HEIGHT_RATIO = 1.25;
+const TITLE_WIDTH_RATIO = 1.2;
 /** Rows of one style differ by less; descenders make Latin rows vary more. */
 const MIN_HEIGHT_RATIO = { cjk: 0.82, latin: 0.68 };
 const MIN_INK_RATIO = 0.72;
 /** In line heights. */
 const MAX_ROW_GAP = 0.9;
 const MIN_TITLE_LETTER_COUNT = 7;
+const FULL_NAME = /^[A-ZÀ-Þ][a-zà-ÿ]+(?: [A-ZÀ-Þ][a-zà-ÿ]+){1,2}$/;
 
 /** What the other cells of the table show about its layout. */
 export interface NameConventions {
@@ -43,6 +46,10 @@ function getHead(row: Row): string {
   return row.fields[0]?.text ?? '';
 }
 
+function getLetterWidth({ text, box }: Row): number {
+  return box.width / estimateWidth(text);
+}
+
 function hasKind(row: Row | undefined, ...kinds: string[]): boolean {
   return kinds.includes(row?.fields[0]?.kind ?? 'noise');
 }
@@ -59,13 +66,11 @@ export function findNameRow(rows: readonly Row[], usualIndex: number | null): Ro
     );
   }
   const tallest = findBest(candidates, ({ box }) => box.height) ?? first;
-  const isTitle = tallest.box.height >= first.box.height * TITLE_HEIGHT_RATIO;
-  return isTitle &&
-    !endsWithConnector(first.text) &&
-    !/^[a-z]/.test(tallest.text) &&
-    !/[gjpqy(]/.test(tallest.text)
-    ? tallest
-    : first;
+  // Recognized heights vary with accents and descenders, so the letters must be wider too.
+  const isTitle =
+    tallest.box.height >= first.box.height * TITLE_HEIGHT_RATIO &&
+    getLetterWidth(tallest) >= getLetterWidth(first) * TITLE_WIDTH_RATIO;
+  return isTitle ? tallest : first;
 }
 
 function hasSameStyle(first: Row, next: Row, context: NameContext): boolean {
@@ -81,7 +86,7 @@ function isWrapped(previous: Row, next: Row, { wrapWidth }: NameContext): boolea
   const firstWord = hasCjk(next.text.charAt(0))
     ? next.text.charAt(0)
     : (/^.[^ A-Z]+|^\S+/.exec(next.text)?.[0] ?? '');
-  const wordWidth = (next.box.width * estimateWidth(` ${firstWord}`)) / estimateWidth(next.text);
+  const wordWidth = getLetterWidth(next) * estimateWidth(` ${firstWord}`);
   return previous.box.width + wordWidth > wrapWidth;
 }
 
@@ -111,11 +116,12 @@ function rateContinuation(
   if (!hasKind(next, 'text') && !isNumeral && !isNameWord) return 'none';
   if (isCjkPersonName(head) || (head.startsWith('(') && !hasCjk(head))) return 'none';
   if (endsWithConnector(name) || /^[&/]/.test(head)) return 'certain';
-  if (!hasSameStyle(previous, next, context)) return 'none';
+  if (hasRoomNumber(head) || !hasSameStyle(previous, next, context)) return 'none';
   if (/^[a-zà-ÿ]/.test(head)) return 'certain';
   const isAbbreviation =
-    /^[A-Z]{2,4}$/.test(name) || (/^[A-Z]{2,4}$/.test(head) && /[a-z]/.test(name));
+    /^[A-Z]{2,4}$/.test(name) || (/^[A-Z-]{2,5}$/.test(head) && /[a-z]/.test(name));
   if (isAbbreviation && !isNameWord && !isNumeral) return 'none';
+  if (FULL_NAME.test(head) && !hasSubjectEnding(head)) return 'unlikely';
   if (isWrapped(previous, next, context))
     return hasCjk(head) || hasSubjectEnding(head) ? 'certain' : 'likely';
   if (hasCjk(head)) return 'none';

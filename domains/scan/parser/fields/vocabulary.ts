@@ -30,7 +30,7 @@ const CJK_ROOM =
 /** A few letters at most, then a number: "204", "A101", "3-228", "N-25-B", "教101". */
 const ROOM_CODE =
   /^(?:[A-Z]{1,4}[ .-]{0,3}|[A-Za-z]{1,4}-[A-Z]?|[A-Z] ?[A-Z]{1,2} |\d{0,2}[^ -~]{1,3}[A-Z]?-?(?=\d{3}))?\d[\dA-Z ./-]*[a-z]?$/;
-const COURSE_CODE = /^\d{0,2}[A-Z]{2,5}[ -]?[A-Z]?\d{2,5}[\dA-Z /-]*$/;
+const COURSE_CODE = /^\d{0,2}[A-Z]{2,5}[ -]?[A-Z]?\d[A-Z]{0,2}\d[\dA-Z /-]*$/;
 
 const PERSON_TITLE =
   /^(?:dr|prof|mr|mrs|ms|miss|mme|herr|frau|ing|lic|mgr|dra|sra?|engr|er)(?:\. ?| )\S|^(?:teacher|instructor|lecturer|faculty|docente|dozent|profesora?) ?:/i;
@@ -43,7 +43,7 @@ const CJK_PERSON_NAME =
 
 /** Endings of academic terms, which surnames rarely have. */
 const SUBJECT_ENDING =
-  /(?:ing|[ts]ions?|ics?|og[yi]e?|ment|ence|ems?|ory|sis|ures?|ity|ies|phy|try|ung|ik|ique|cion|ica|lab|design|skills|works?| I+| \d)$/i;
+  /(?:ing|[ts]ions?|ics?|og[yi]e?|ment|ence|ems?|ory|sis|ures?|ity|ies|phy|try|ung|ik|ique|cion|ica|ebra|lab|design|skills|works?| I+| \d)$/i;
 const CONNECTOR_END =
   /(?:[-&/,:(+]| (?:and|of|to|in|for|the|und|der|et|de|des|du|la|y|e|en|del|di|da|do))$/i;
 
@@ -73,6 +73,11 @@ export function isRoom(text: string): boolean {
     ROOM_WORDS.test(removeAccents(text)) ||
     /^(?:room|raum|salle|aula|sala)\d|lab[ -]?[a-z]?-?\d/i.test(text);
   return text.startsWith('@') || hasRoomWord || CJK_ROOM.test(text) || ROOM_CODE.test(text);
+}
+
+/** As in "Olin 155". A first row such as "Physics 101" is still a name. */
+export function hasRoomNumber(text: string): boolean {
+  return /\d\d|[A-Z] ?[A-Z]-?\d/.test(text);
 }
 
 export function isPerson(text: string): boolean {

@@ -1,18 +1,22 @@
-import { getQuantile, groupRuns, getLast } from '../collections';
+import { getLast, getMedian, getQuantile, groupRuns } from '../collections';
 import { getLength, samplePositions, type Span } from '../span';
 import type { Direction, Region, Sheet } from './sheet';
 
 const SAMPLE_COUNT = 24;
 const MIN_CLEAR_SAMPLE_COUNT = 6;
-/** Keeps the samples off the borders and rounded corners of a lane. */
+/** Keeps the samples off the borders of a lane. */
 const LANE_INSET = 0.08;
-/** An edge must show in this share of the samples outside text; behind text, in all. */
-const MIN_CLEAR_COVERAGE = 0.7;
-
+/** An edge must show in this share of the samples outside text. */
+const MIN_COVERAGE = 0.7;
+const MIDDLE_SHARE = 0.5;
+const MIN_UNIFORMITY = 0.7;
 const MIN_STRENGTH = 4;
-/** An edge must stand out from the noise or gradient within this distance. */
+/** Compression leaves weaker halos around text. */
+const MIN_STRENGTH_BEHIND_TEXT = 12;
+/** An edge must stand out from the gradient within this distance, and from the lane's noise. */
 const BASELINE_RADIUS = 9;
 const MIN_BASELINE_RATIO = 2.5;
+const MIN_NOISE_RATIO = 5;
 const MAX_GAP_WITHIN_EDGE = 2;
 const MIN_INK_CONTRAST = 30;
 const MIN_INK_SHARE = 0.02;
@@ -22,39 +26,46 @@ export interface Edge extends Span {
   strength: number;
 }
 
-function measureStrengths(sheet: Sheet, lane: Span): number[] {
+/** The contrast that most of `positions` share at `along`. */
+function measureStrength(sheet: Sheet, positions: readonly number[], along: number): number {
+  const contrasts: number[] = [];
+  const clearContrasts: number[] = [];
+  // A strongly rounded block has a straight edge only in its middle.
+  let weakestInMiddle = Infinity;
+  const margin = (positions.length * (1 - MIDDLE_SHARE)) / 2;
+  for (let index = 0; index < positions.length; index++) {
+    const across = positions[index] ?? 0;
+    const contrast = sheet.getContrast.along(across, along);
+    const isClear = !sheet.isText(across, along);
+    contrasts.push(contrast);
+    if (isClear) clearContrasts.push(contrast);
+    const isInMiddle = index >= margin && index < positions.length - margin;
+    if (isInMiddle && (contrast < weakestInMiddle || !isClear))
+      weakestInMiddle = isClear ? contrast : 0;
+  }
+  if (clearContrasts.length >= MIN_CLEAR_SAMPLE_COUNT) {
+    return Math.max(getQuantile(clearContrasts, 1 - MIN_COVERAGE), weakestInMiddle);
+  }
+  // Letters vary in contrast from sample to sample, and a ruling behind them does not.
+  const weakest = Math.min(...contrasts);
+  const isUniform =
+    weakest >= MIN_STRENGTH_BEHIND_TEXT && weakest >= getMedian(contrasts) * MIN_UNIFORMITY;
+  return isUniform ? weakest : 0;
+}
+
+/** Finds the edges that cross `lane`, a span in the `across` direction, in `along` order. */
+export function findEdges(sheet: Sheet, lane: Span): Edge[] {
   const inset = getLength(lane) * LANE_INSET;
   const positions = samplePositions(
     { start: lane.start + inset, end: lane.end - inset },
     SAMPLE_COUNT,
   );
-  const getContrast = sheet.getContrast.along;
-  const maxFlatCount = positions.length - MIN_CLEAR_SAMPLE_COUNT * MIN_CLEAR_COVERAGE;
-  const strengths = new Array<number>(sheet.along.end).fill(0);
-  for (let along = 1; along < sheet.along.end - 1; along++) {
-    const contrasts: number[] = [];
-    const clearContrasts: number[] = [];
-    let flatCount = 0;
-    for (const across of positions) {
-      const contrast = getContrast(across, along);
-      contrasts.push(contrast);
-      if (contrast === 0) flatCount++;
-      if (!sheet.isText(across, along)) clearContrasts.push(contrast);
-    }
-    if (flatCount > maxFlatCount) continue;
-    strengths[along] =
-      clearContrasts.length >= MIN_CLEAR_SAMPLE_COUNT
-        ? getQuantile(clearContrasts, 1 - MIN_CLEAR_COVERAGE)
-        : Math.min(...contrasts);
-  }
-  return strengths;
-}
-
-/** Finds the edges that cross `lane`, a span in the `across` direction, in `along` order. */
-export function findEdges(sheet: Sheet, lane: Span): Edge[] {
-  const strengths = measureStrengths(sheet, lane);
+  const strengths = Array.from({ length: sheet.along.end }, (_, along) =>
+    along === 0 || along === sheet.along.end - 1 ? 0 : measureStrength(sheet, positions, along),
+  );
+  const minStrength = MIN_STRENGTH + MIN_NOISE_RATIO * getMedian(strengths);
   const peaks = strengths.flatMap((strength, position) => {
-    if (strength < MIN_STRENGTH) return [];
+    if (strength < minStrength) return [];
     const start = Math.max(0, position - BASELINE_RADIUS);
     const baseline = getQuantile(strengths.slice(start, position + BASELINE_RADIUS + 1), 0.2);
     return strength >= baseline * MIN_BASELINE_RATIO ? [{ position, strength }] : [];

@@ -33,13 +33,14 @@ function clipBox(box: TextBox, bitmap: Bitmap): TextBox {
   };
 }
 
-/** Converts full-width ASCII and the many dashes, so that each pattern needs one spelling. */
+/** Converts full-width ASCII, dashes and an O misread in a time, so that patterns need one spelling. */
 function normalizeText(text: string): string {
   return text
     .slice(0, MAX_LINE_LENGTH)
     .replace(/[！-～]/g, (character) => character.normalize('NFKC'))
     .replace(/[‐-―−]/g, '-')
     .replace(/〜/g, '~')
+    .replace(/[\dOo]?\d:[\dOo]{2}|[Oo]\d:\d\d/g, (time) => time.replace(/o/gi, '0'))
     .replace(/\s+/g, ' ')
     .trim();
 }

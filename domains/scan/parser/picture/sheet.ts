@@ -6,6 +6,8 @@ import { estimateWidth } from '../text';
 import type { Picture } from './picture';
 
 const COLOR_SAMPLES_PER_SIDE = 8;
+/** The contrast of a letter reaches this many pixels beyond a tight box. */
+const TEXT_MARGIN = 1.5;
 
 export type Orientation = 'daysAsColumns' | 'daysAsRows';
 
@@ -62,8 +64,10 @@ export function sliceLine(
 function createTextMask({ bitmap: { width, height }, lines }: Picture): Uint8Array {
   const mask = new Uint8Array(width * height);
   for (const { box } of lines) {
-    const [left, right] = [Math.floor(box.left), Math.ceil(box.left + box.width)];
-    for (let y = Math.floor(box.top); y < box.top + box.height; y++) {
+    const left = Math.max(0, Math.floor(box.left - TEXT_MARGIN));
+    const right = Math.min(width, Math.ceil(box.left + box.width + TEXT_MARGIN));
+    const bottom = box.top + box.height + TEXT_MARGIN;
+    for (let y = Math.max(0, Math.floor(box.top - TEXT_MARGIN)); y < bottom; y++) {
       mask.fill(1, y * width + left, y * width + right);
     }
   }

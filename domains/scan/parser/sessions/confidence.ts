@@ -49,6 +49,7 @@ const DOUBTS: Record<string, Doubt> = {
     factor: 0.7,
     applies: ({ session }) => !session.cell.isOutlined && !session.hasOwnTimes,
   },
+  noFill: { factor: 0.64, applies: ({ session }) => session.cell.lacksUsualFill },
   misplaced: { factor: 0.55, applies: ({ session }) => isMisplaced(session) },
   misplacedTable: {
     factor: 0.6,

@@ -1,4 +1,4 @@
-import type { TimeAxis } from '../axis/slots';
+import type { Slot, TimeAxis } from '../axis/slots';
 import { getLast, groupRuns } from '../collections';
 import type { CellFields } from '../fields/cellFields';
 import { readCellTimes, type CellTimes } from '../fields/cellTimes';
@@ -33,7 +33,10 @@ function applyCellTimes(
   return { ...placement, start: times.start, end, hasOwnTimes: times.end !== null };
 }
 
-function isRepeated(previous: Session, next: Session): boolean {
+function isRepeated(previous: Session, next: Session, slots: readonly Slot[]): boolean {
+  const areNeighbors = slots.some(
+    (slot, index) => slot === previous.slots.at(-1) && slots[index + 1] === next.slots[0],
+  );
   const [first, second] = [previous.cell, next.cell];
   const gap = -getOverlap(first.along, second.along);
   const maxGap = MAX_REPEAT_GAP * Math.min(getLength(first.along), getLength(second.along));
@@ -41,7 +44,8 @@ function isRepeated(previous: Session, next: Session): boolean {
   const getDigits = ({ text }: Session) => text.replace(/\D/g, '');
   return (
     first.band === second.band &&
-    Math.abs(gap) <= maxGap &&
+    gap >= -maxGap &&
+    (gap <= maxGap || (!first.isOutlined && areNeighbors)) &&
     !previous.hasOwnTimes &&
     (next.start ?? 0) - (previous.end ?? next.start ?? 0) <= MAX_BREAK_MINUTES &&
     (hasSameName || previous.name.text.length >= 10) &&
@@ -59,11 +63,13 @@ export function buildSessions(cells: readonly CellFields[], axis: TimeAxis | nul
     const hasDuration = timed.start !== null && timed.end !== null && timed.end > timed.start;
     return timed.slots.length > 0 || hasDuration ? [{ ...fields, ...timed }] : [];
   });
-  return groupRuns(sessions, isRepeated).map((run) => ({
-    ...run[0],
-    cell: { ...run[0].cell, along: uniteSpans(run.map(({ cell }) => cell.along)) },
-    slots: [...new Set(run.flatMap(({ slots }) => slots))],
-    end: getLast(run).end,
-    misalignment: Math.max(...run.map(({ misalignment }) => misalignment)),
-  }));
+  return groupRuns(sessions, (previous, next) => isRepeated(previous, next, axis?.slots ?? [])).map(
+    (run) => ({
+      ...run[0],
+      cell: { ...run[0].cell, along: uniteSpans(run.map(({ cell }) => cell.along)) },
+      slots: [...new Set(run.flatMap(({ slots }) => slots))],
+      end: getLast(run).end,
+      misalignment: Math.max(...run.map(({ misalignment }) => misalignment)),
+    }),
+  );
 }

@@ -1,4 +1,5 @@
-import { findBest, getMedian, listAdjacentPairs } from '../collections';
+import { isAxisLabel } from '../axis/axisLabels';
+import { findBest, getMedian, getQuantile, listAdjacentPairs } from '../collections';
 import { findEdges, type Edge } from '../picture/edges';
 import type { Sheet } from '../picture/sheet';
 import { getCenter, getLength, samplePositions, uniteSpans, type Span } from '../span';
@@ -29,6 +30,18 @@ function measureBorder(sheet: Sheet, across: number, alongPositions: readonly nu
       : Math.min(sheet.getContrast.across(across, along), MAX_CONTRAST);
   }
   return total / alongPositions.length;
+}
+
+/** Where the period or time labels centered before `acrossLimit` end, or 0 without labels. */
+function findAxisEnd(sheet: Sheet, alongStart: number, acrossLimit: number): number {
+  const labels = sheet.lines.filter(
+    ({ text, across, along }) =>
+      getCenter(across) < acrossLimit && along.start > alongStart && isAxisLabel(text),
+  );
+  return getQuantile(
+    labels.map(({ across }) => across.end),
+    0.6,
+  );
 }
 
 /** Divides the sheet into one band per header, in `across` order. */
@@ -64,20 +77,27 @@ export function findDayBands(sheet: Sheet, headers: readonly DayHeader[]): DayBa
   );
 
   // An outer band is either as wide as the others or symmetric around its header.
-  const findOuterBorder = (header: Span, innerBorder: number, sign: 1 | -1) => {
-    const expected = [innerBorder + sign * pitch, 2 * getCenter(header) - innerBorder];
-    const near = sign === 1 ? header.end : header.start;
-    const reach = Math.max(...expected.map((position) => sign * (position - near))) + pitch / 2;
-    const range =
-      sign === 1 ? { start: near, end: near + reach } : { start: near - reach, end: near };
-    return findBorder(range, expected, OUTER_DISTANCE_PENALTY);
+  const findStart = (header: Span, end: number) => {
+    const expected = [end - pitch, 2 * getCenter(header) - end];
+    const axisEnd = findAxisEnd(
+      sheet,
+      headerSpan.end,
+      Math.min(Math.max(...expected) + pitch / 4, header.start),
+    );
+    const start = Math.max(Math.min(...expected) - pitch / 2, Math.min(axisEnd, header.start - 1));
+    return findBorder({ start, end: header.start }, expected, OUTER_DISTANCE_PENALTY);
+  };
+  const findEnd = (header: Span, start: number) => {
+    const expected = [start + pitch, 2 * getCenter(header) - start];
+    const end = Math.max(...expected) + pitch / 2;
+    return findBorder({ start: header.end, end }, expected, OUTER_DISTANCE_PENALTY);
   };
   return headers
     .map((header, index) => {
       const [before, after] = [borders[index - 1], borders[index]];
       const across = {
-        start: before ?? findOuterBorder(header.across, after ?? header.across.end, -1),
-        end: after ?? findOuterBorder(header.across, before ?? header.across.start, 1),
+        start: before ?? findStart(header.across, after ?? header.across.end),
+        end: after ?? findEnd(header.across, before ?? header.across.start),
       };
       return { header, across };
     })
