@@ -3,6 +3,7 @@ import { useColorScheme } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
+import { ReminderProvider } from '@/components/reminder/ReminderProvider';
 import { SheetHost } from '@/components/ui/SheetHost';
 import { ThemeProvider } from '@/components/ui/ThemeProvider';
 import { ToastProvider } from '@/components/ui/Toast';
@@ -27,7 +28,9 @@ export function AppProviders({ data, children }: PropsWithChildren<{ data: AppDa
               <ThemeProvider scheme={theme === 'system' ? systemScheme : theme}>
                 <KeyboardProvider>
                   <ToastProvider>
-                    <SheetHost>{children}</SheetHost>
+                    <ReminderProvider>
+                      <SheetHost>{children}</SheetHost>
+                    </ReminderProvider>
                   </ToastProvider>
                 </KeyboardProvider>
               </ThemeProvider>

@@ -1,0 +1,53 @@
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { StatusLabel, type StatusLabelProps } from '@/components/ui/StatusLabel';
+import { joinDetails } from '@/core/text';
+import type { AgendaItem } from '@/domains/item/segments';
+import { useSchedule } from '@/domains/schedule/hooks';
+
+import { DoneCheckbox } from './DoneCheckbox';
+import { ITEM_ICONS } from './itemIcons';
+
+export const OVERDUE_LABEL: StatusLabelProps = {
+  icon: ClockAlert,
+  label: 'Overdue',
+  tone: 'danger',
+};
+
+interface ItemRowProps {
+  item: AgendaItem;
+  /** When the item is. */
+  timeText: string;
+  /** Follows `timeText` when the item has no course. */
+  kindText?: string;
+  hidesCourseName?: boolean;
+  status?: StatusLabelProps | null;
+  onPress: () => void;
+}
+
+/** An item in its course's colour. A reminder has a checkbox. */
+export function ItemRow({
+  item,
+  timeText,
+  kindText,
+  hidesCourseName,
+  status,
+  onPress,
+}: ItemRowProps) {
+  const course = useSchedule().courses.find(({ id }) => id === item.courseId);
+  const subtitle = joinDetails(timeText, !hidesCourseName && (course?.name ?? kindText));
+  return (
+    <ListRow
+      icon={ITEM_ICONS[item.kind]}
+      iconColor={course?.color}
+      title={item.title}
+      subtitle={subtitle}
+      badge={status && <StatusLabel {...status} />}
+      accessibilityLabel={joinDetails(item.title, subtitle, status?.label)}
+      hasChevron={false}
+      onPress={onPress}
+      accessory={item.kind === 'reminder' && <DoneCheckbox item={item} />}
+    />
+  );
+}
