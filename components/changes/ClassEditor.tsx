@@ -4,6 +4,7 @@ import { FormScreen } from '@/components/ui/FormScreen';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
+import { useEditorForm } from '@/components/ui/useEditorForm';
 import { useFormatter } from '@/core/locale';
 import { useServices } from '@/core/services/context';
 import { getSessionTimes } from '@/domains/course/sessionTimes';
@@ -12,7 +13,6 @@ import { useSchedule } from '@/domains/schedule/hooks';
 import { classSlotSchema } from '@/domains/schedule/schema';
 
 import { ClassSlotFields } from './ClassSlotFields';
-import { useChangeForm } from './useChangeForm';
 
 interface ClassEditorProps {
   scheduledClass: ScheduledClass;
@@ -26,7 +26,7 @@ export function ClassEditor({ scheduledClass, isRoomFocused }: ClassEditorProps)
   const { formatDate, formatTimeRange } = useFormatter();
   const { generateId } = useServices();
   const { saveEdit } = useSave();
-  const { values, update, errors, screenProps } = useChangeForm(
+  const { values, update, errors, screenProps } = useEditorForm(
     classSlotSchema,
     currentSlot,
     (slot) =>

@@ -4,6 +4,7 @@ import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useEditorForm } from '@/components/ui/useEditorForm';
 import { useToday } from '@/core/clock';
 import { addDays, countDaysBetween, DAYS_PER_WEEK, type IsoDate } from '@/core/dates';
 import { useFormatter } from '@/core/locale';
@@ -16,7 +17,6 @@ import { type DaysOff, daysOffSchema } from '@/domains/schedule/schema';
 import { getTermRange } from '@/domains/schedule/term';
 
 import { useChangeActions } from './useChangeActions';
-import { useChangeForm } from './useChangeForm';
 
 function hasWholeWeek({ date, endDate }: DaysOff): boolean {
   return countDaysBetween(date, endDate) + 1 >= DAYS_PER_WEEK;
@@ -45,7 +45,7 @@ export function DaysOffEditor({ stored }: { stored: DaysOff | null }) {
   const today = useToday();
   const { generateId } = useServices();
   const { save } = useChangeActions();
-  const { control, values, update, errors, screenProps } = useChangeForm(
+  const { control, values, update, errors, screenProps } = useEditorForm(
     daysOffSchema,
     stored ?? {
       id: generateId(),

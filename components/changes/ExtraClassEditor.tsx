@@ -6,6 +6,7 @@ import { FormScreen } from '@/components/ui/FormScreen';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
+import { useEditorForm } from '@/components/ui/useEditorForm';
 import { useToday } from '@/core/clock';
 import { addDays, toClockTime } from '@/core/dates';
 import { useServices } from '@/core/services/context';
@@ -16,7 +17,6 @@ import { type ExtraClass, extraClassSchema } from '@/domains/schedule/schema';
 
 import { ClassSlotFields } from './ClassSlotFields';
 import { useChangeActions } from './useChangeActions';
-import { useChangeForm } from './useChangeForm';
 
 const FIRST_PERIOD = { startPeriod: 1, periodCount: 1, customStart: null, customEnd: null };
 
@@ -35,7 +35,7 @@ export function ExtraClassEditor({ stored, initialCourse }: ExtraClassEditorProp
   const usualTiming =
     sessions.find(({ courseId }) => courseId === initialCourse.id) ?? FIRST_PERIOD;
   const { startMinute, endMinute } = getSessionTimes(usualTiming, periods);
-  const { values, update, errors, screenProps } = useChangeForm(
+  const { values, update, errors, screenProps } = useEditorForm(
     extraClassSchema,
     stored ?? {
       id: generateId(),

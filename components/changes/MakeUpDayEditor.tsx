@@ -7,6 +7,7 @@ import { FormScreen } from '@/components/ui/FormScreen';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
+import { useEditorForm } from '@/components/ui/useEditorForm';
 import { useToday } from '@/core/clock';
 import { addDays, type IsoDate } from '@/core/dates';
 import { useFormatter } from '@/core/locale';
@@ -18,8 +19,6 @@ import { useSchedule } from '@/domains/schedule/hooks';
 import { listOccurrences } from '@/domains/schedule/occurrences';
 import { type MakeUpDay, makeUpDaySchema, type Schedule } from '@/domains/schedule/schema';
 import { getWeekNumber } from '@/domains/schedule/term';
-
-import { useChangeForm } from './useChangeForm';
 
 function listCourseNames(schedule: Schedule, date: IsoDate): string[] {
   const occurrences = listOccurrences(schedule, { start: date, end: date });
@@ -49,7 +48,7 @@ export function MakeUpDayEditor({ stored }: { stored: MakeUpDay | null }) {
   const [takesSourceOff, setTakesSourceOff] = useState(!stored);
   const isTaught = (date: IsoDate) => getClassDay(schedule, date).daysOff === null;
 
-  const { values, update, errors, screenProps } = useChangeForm(
+  const { values, update, errors, screenProps } = useEditorForm(
     makeUpDaySchema.refine(({ sourceDate }) => getWeekNumber(schedule, sourceDate) !== null, {
       path: ['sourceDate'],
       error: 'Choose a day in a teaching week',

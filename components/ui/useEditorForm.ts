@@ -2,13 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type DefaultValues, type FieldValues, useForm, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
+import { useLeaveGuard } from './useLeaveGuard';
 
 /**
- * The state that the change editors share: `screenProps` go to `FormScreen`, and the screen
+ * The state of an editor for one row: `screenProps` go to `FormScreen`, and the screen
  * closes when `save` returns true.
  */
-export function useChangeForm<Values extends Input, Input extends FieldValues>(
+export function useEditorForm<Values extends Input, Input extends FieldValues>(
   schema: z.ZodType<Values, Input>,
   initialValues: NoInfer<Values>,
   save: (values: Values) => boolean,
