@@ -43,7 +43,7 @@ export function ItemRow({
       iconColor={course?.color}
       title={item.title}
       subtitle={subtitle}
-      badge={status && <StatusLabel {...status} />}
+      status={status && <StatusLabel {...status} />}
       accessibilityLabel={joinDetails(item.title, subtitle, status?.label)}
       hasChevron={false}
       onPress={onPress}
