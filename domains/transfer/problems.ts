@@ -32,6 +32,14 @@ export const PROBLEMS = {
     title: 'Unsupported file version',
     message: 'This version of Termbell can’t open it. Update the app, then try again.',
   },
+  damagedCalendar: {
+    title: 'This calendar is damaged',
+    message: 'Part of it isn’t in the .ics format. Export it again, or ask for a new copy.',
+  },
+  noEvents: {
+    title: 'No classes in this calendar',
+    message: 'Check that the export covers your term, then try again.',
+  },
 } satisfies Record<string, FileProblem>;
 
 export function createLimitProblem(message: string): FileProblem {

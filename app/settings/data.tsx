@@ -1,0 +1,14 @@
+import { TransferOptions } from '@/components/transfer/TransferOptions';
+import { StackHeader } from '@/components/ui/Headers';
+import { Screen, ScreenScrollView } from '@/components/ui/Screen';
+
+export default function DataRoute() {
+  return (
+    <Screen>
+      <StackHeader title="Share and back up" />
+      <ScreenScrollView>
+        <TransferOptions />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+/** Marks an event as a class. Its value is the same for all classes of one course. */
+export const COURSE_PROPERTY = 'x-termbell-course';
+export const INSTRUCTOR_PROPERTY = 'x-termbell-instructor';
+export const CALENDAR_NAME_PROPERTY = 'x-wr-calname';
