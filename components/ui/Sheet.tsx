@@ -68,7 +68,7 @@ function SheetPanel({ title, message, onClose, footer, layout = 'padded', childr
         <View collapsable={false}>
           <View style={styles.grip} />
           <View style={styles.header}>
-            <Text role="heading" variant="heading" numberOfLines={3} style={styles.fill}>
+            <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
               {title}
             </Text>
             <IconButton icon={X} label="Close" variant="plain" tone="muted" onPress={onClose} />
@@ -166,6 +166,7 @@ const useStyles = createStyles((colors) => ({
     paddingRight: SPACING.sm,
     paddingBottom: SPACING.xs,
   },
+  title: { flex: 1, paddingVertical: SPACING.sm },
   message: { paddingHorizontal: SCREEN_INSET, paddingBottom: SPACING.sm },
   padded: { gap: SPACING.lg, paddingHorizontal: SCREEN_INSET, paddingVertical: SPACING.sm },
   rows: { paddingHorizontal: SCREEN_INSET - SPACING.lg },
