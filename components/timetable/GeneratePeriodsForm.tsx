@@ -4,7 +4,6 @@ import { z } from 'zod';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { TimeRow } from '@/components/ui/DateTimeRows';
-import { ListGroup } from '@/components/ui/ListGroup';
 import { StepperRow } from '@/components/ui/StepperRow';
 import { MAX_ROW_COUNTS } from '@/core/limits';
 import {
@@ -15,6 +14,7 @@ import {
 } from '@/domains/timetable/periodPattern';
 import { findPeriodIssue, type PeriodTimes } from '@/domains/timetable/schema';
 
+import { FieldsWithFeedback } from './FieldsWithFeedback';
 import { BreakRow, DurationRow } from './MinuteRows';
 import { PeriodPreview } from './PeriodPreview';
 
@@ -34,6 +34,11 @@ export function GeneratePeriodsForm({ periods, findRefusal, onSubmit }: Generate
   const generated = error ? null : generatePeriodTimes(pattern);
   const refusal = generated && (findPeriodIssue(generated)?.message ?? findRefusal?.(generated));
   const validPeriods = refusal ? null : generated;
+  const feedback = refusal ? (
+    <Banner tone="danger" title={refusal} />
+  ) : (
+    generated && <PeriodPreview periods={generated} />
+  );
 
   function bindField<Name extends keyof PeriodPattern>(name: Name) {
     return {
@@ -45,14 +50,12 @@ export function GeneratePeriodsForm({ periods, findRefusal, onSubmit }: Generate
 
   return (
     <>
-      <ListGroup>
+      <FieldsWithFeedback feedback={feedback}>
         <TimeRow label="First start" {...bindField('start')} />
         <StepperRow label="Periods" min={1} max={MAX_ROW_COUNTS.periods} {...bindField('count')} />
         <DurationRow {...bindField('durationMin')} />
         <BreakRow {...bindField('breakAfterMin')} />
-      </ListGroup>
-      {refusal ? <Banner tone="danger" title={refusal} /> : null}
-      {validPeriods && <PeriodPreview periods={validPeriods} />}
+      </FieldsWithFeedback>
       <Button
         label="Use these periods"
         isDisabled={!validPeriods}

@@ -1,19 +1,17 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { createStyles } from '@/components/ui/theme';
+import { createStyles, useIsLargeText } from '@/components/ui/theme';
 import { useFormatter } from '@/core/locale';
 import { getPeriodEnd, getPeriodStart, type PeriodTimes } from '@/domains/timetable/schema';
 import { formatPeriodTimes } from '@/domains/timetable/wording';
 import { RADII, SPACING } from '@/tokens/layout';
 
-const TILE_WIDTH = 54;
-
 /** Each period as a tile with its number, start and end, as on the grid's axis. */
 export function PeriodPreview({ periods }: { periods: readonly PeriodTimes[] }) {
   const styles = useStyles();
   const formatter = useFormatter();
-  const width = TILE_WIDTH * Math.max(1, useWindowDimensions().fontScale * 0.8);
+  const isLargeText = useIsLargeText();
 
   return (
     <View role="list" aria-label="Preview of the periods" style={styles.tiles}>
@@ -23,17 +21,19 @@ export function PeriodPreview({ periods }: { periods: readonly PeriodTimes[] }) 
           accessible
           role="listitem"
           aria-label={`Period ${offset + 1}, ${formatPeriodTimes(period, formatter)}`}
-          style={[styles.tile, { width }]}
+          style={[styles.cell, isLargeText && styles.wideCell]}
         >
-          <Text variant="label" font="bold" tone="accent">
-            {offset + 1}
-          </Text>
-          <Text variant="micro" font="mono">
-            {formatter.formatCompactTime(getPeriodStart(period))}
-          </Text>
-          <Text variant="micro" font="mono" tone="muted">
-            {formatter.formatCompactTime(getPeriodEnd(period))}
-          </Text>
+          <View style={styles.tile}>
+            <Text variant="label" font="bold" tone="accent">
+              {offset + 1}
+            </Text>
+            <Text variant="micro" font="mono">
+              {formatter.formatCompactTime(getPeriodStart(period))}
+            </Text>
+            <Text variant="micro" font="mono" tone="muted">
+              {formatter.formatCompactTime(getPeriodEnd(period))}
+            </Text>
+          </View>
         </View>
       ))}
     </View>
@@ -41,7 +41,9 @@ export function PeriodPreview({ periods }: { periods: readonly PeriodTimes[] }) 
 }
 
 const useStyles = createStyles((colors) => ({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xxs },
+  cell: { width: '20%', padding: SPACING.xxs },
+  wideCell: { width: '33.3%' },
   tile: {
     alignItems: 'center',
     paddingVertical: SPACING.xs + SPACING.xxs,

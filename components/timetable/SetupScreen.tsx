@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { CommonActions } from 'expo-router/react-navigation';
-import { type PropsWithChildren, useState } from 'react';
+import { type PropsWithChildren, useEffect, useState } from 'react';
 
 import { useSave } from '@/components/schedule/useSave';
 import { FormScreen } from '@/components/ui/FormScreen';
@@ -38,6 +38,12 @@ export function SetupScreen(props: SetupScreenProps) {
   // Read once, since saving replaces the active timetable while this screen is still visible.
   const [current] = useState(() => store.getState().schedule?.timetable);
   const [keepsCurrentActive, setKeepsCurrentActive] = useState(false);
+  const [isReadyForWeek, setIsReadyForWeek] = useState(false);
+
+  // The navigator accepts the tabs only from the render after the first timetable is stored.
+  useEffect(() => {
+    if (isReadyForWeek) navigation.dispatch(RESET_TO_WEEK);
+  }, [isReadyForWeek, navigation]);
 
   function saveTimetable(settings: TermSettings) {
     const schedule = buildSchedule(settings);
@@ -46,7 +52,7 @@ export function SetupScreen(props: SetupScreenProps) {
       keepsCurrentActive ? null : schedule.timetable.id,
     );
     const message = keepsCurrentActive ? `Added ${settings.name} to your timetables` : undefined;
-    if (reportWrite(result, { message })) guard.leave(() => navigation.dispatch(RESET_TO_WEEK));
+    if (reportWrite(result, { message })) guard.leave(() => setIsReadyForWeek(true));
   }
 
   return (

@@ -44,3 +44,5 @@ export function usePeriodDraft(periods: readonly Period[], period: Period) {
     moveLaterPeriods: () => setMovesLaterPeriods(true),
   };
 }
+
+export type PeriodDraft = ReturnType<typeof usePeriodDraft>;
