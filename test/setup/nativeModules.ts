@@ -20,3 +20,8 @@ jest.mock(
 jest
   .requireActual('@react-native/jest-preset/jest/MockNativeMethods')
   .default.measureInWindow.mockImplementation((callback) => callback(0, 100, 320, 48));
+
+// React Native's mock reports a font scale of 2, which would select every large-text layout.
+const { Dimensions } = jest.requireActual('react-native');
+const windowMetrics = { ...Dimensions.get('window'), fontScale: 1 };
+Dimensions.set({ window: windowMetrics, screen: windowMetrics });
