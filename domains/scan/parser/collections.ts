@@ -70,17 +70,21 @@ export function findBestChain<T>(
   getItemScore: (item: T) => number,
   getLinkScore: (previous: T, item: T, first: T) => number | null,
 ): Chain<T> {
-  const chains: { items: Run<T>; score: number }[] = [];
+  const chains: (Chain<T> & { first: T; last: T })[] = [];
   for (const item of items) {
     let prefix: Chain<T> = { items: [], score: 0 };
     for (const chain of chains) {
-      const linkScore = getLinkScore(getLast(chain.items), item, chain.items[0]);
+      const linkScore = getLinkScore(chain.last, item, chain.first);
       if (linkScore !== null && chain.score + linkScore > prefix.score) {
         prefix = { items: chain.items, score: chain.score + linkScore };
       }
     }
-    const chainItems = [...prefix.items, item] as Run<T>;
-    chains.push({ items: chainItems, score: prefix.score + getItemScore(item) });
+    chains.push({
+      items: [...prefix.items, item],
+      score: prefix.score + getItemScore(item),
+      first: prefix.items[0] ?? item,
+      last: item,
+    });
   }
   return findBest(chains, (chain) => chain.score) ?? { items: [], score: 0 };
 }

@@ -1,5 +1,6 @@
 import { sortBy } from './collections';
 import { preparePicture, type Picture } from './picture/picture';
+import { listRotations } from './picture/rotation';
 import { convertToBox } from './picture/sheet';
 import { readTable, type Table } from './readTable';
 import { computeConfidence } from './sessions/confidence';
@@ -31,7 +32,7 @@ function createResult(picture: Picture, { sheet, axis, cells, sessions }: Table)
 /**
  * Reads a timetable from recognized text and the picture's pixels, in these stages:
  *
- * 1. `picture/` levels a skewed photo and finds rulings and block edges.
+ * 1. `picture/` levels a sideways or skewed photo and finds rulings and block edges.
  * 2. `weekdays/` finds the weekday names and the column or row of each day.
  * 3. `axis/` reads the periods or times beside the days.
  * 4. `cells/` cuts each day into cells.
@@ -42,8 +43,12 @@ function createResult(picture: Picture, { sheet, axis, cells, sessions }: Table)
  */
 export function parseTimetableImage(input: ScanInput): ScanResult {
   if (input.page.lines.length === 0) return { kind: 'noTable' };
-  const picture = preparePicture(input);
-  for (const candidate of findHeaderCandidates(picture)) {
+  const readings = listRotations(input)
+    .map(preparePicture)
+    .flatMap((picture) =>
+      findHeaderCandidates(picture).map((candidate) => ({ picture, candidate })),
+    );
+  for (const { picture, candidate } of sortBy(readings, (reading) => -reading.candidate.score)) {
     const table = readTable(picture, candidate);
     if (table) return createResult(picture, table);
   }

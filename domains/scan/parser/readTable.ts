@@ -15,6 +15,7 @@ import type { HeaderCandidate } from './weekdays/weekdayHeaders';
 
 /** A grid with more bare numbers than this is a month calendar or a table of figures. */
 const MAX_NUMERIC_CELL_SHARE = 0.5;
+const MIN_UNLABELED_DAY_COUNT = 3;
 const MIN_UNLABELED_SESSION_COUNT = 6;
 
 export interface Table {
@@ -37,6 +38,7 @@ function readCells(sheet: Sheet, bands: readonly DayBand[], axis: TimeAxis | nul
 
 /** Without axis labels, the cells print their own times, or else their rows are counted. */
 function readCellsWithoutAxis(sheet: Sheet, bands: readonly DayBand[]): Table | null {
+  if (bands.length < MIN_UNLABELED_DAY_COUNT) return null;
   const table = readCells(sheet, bands, null);
   if (table.sessions.length >= Math.max(2, table.cells.length / 3)) return table;
   const [label] = readNumberLabels(sheet, listGutterLines(sheet, bands));

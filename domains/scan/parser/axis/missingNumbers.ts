@@ -9,10 +9,13 @@ import {
   getOverlap,
   type Span,
 } from '../span';
+import { getSimilarity } from '../text';
 import { removeClockTimes } from './axisLabels';
 import type { NumberLabel } from './numberLabels';
 
 const MAX_EXTRAPOLATED_COUNT = 6;
+/** A misread label, such as "Period ?", still resembles the others. */
+const MIN_LABEL_SIMILARITY = 0.4;
 /** Keeps the search for ink off a row's rulings. */
 const ROW_INSET = 3;
 
@@ -37,10 +40,11 @@ function createLabel(origin: NumberLabel, stepCount: number, center: number): Nu
 }
 
 /** Whether the axis has a mark within `along` that is not a recognized caption or footer. */
-function hasUnreadLabel(sheet: Sheet, { across, isExplicit }: NumberLabel, along: Span): boolean {
+function hasUnreadLabel(sheet: Sheet, { text, across }: NumberLabel, along: Span): boolean {
   const isOtherText = sheet.lines.some(
     (line) =>
-      line.text.length > (isExplicit ? 10 : 2) &&
+      line.text.length > 2 &&
+      getSimilarity(line.text, text) < MIN_LABEL_SIMILARITY &&
       removeClockTimes(line.text) === line.text &&
       getOverlap(line.along, along) > 0 &&
       getOverlap(line.across, across) > 0 &&

@@ -9,7 +9,7 @@ const SKIPPED_NUMBER_PENALTY = 0.15;
 /** Bare numbers that start at this value or later are hours, not periods. */
 const MIN_FIRST_HOUR = 6;
 
-export type NumberLabel = PeriodNumber & Region & { isInferred: boolean };
+export type NumberLabel = PeriodNumber & Region & { text: string; isInferred: boolean };
 
 function listLabels(sheet: Sheet, line: Line): NumberLabel[] {
   // A header row may be recognized as one line: "1 2 3 4".
@@ -21,7 +21,7 @@ function listLabels(sheet: Sheet, line: Line): NumberLabel[] {
     : [line];
   return parts.flatMap(({ text, across, along }) => {
     const number = parsePeriodNumber(removeClockTimes(text));
-    return number ? [{ ...number, across, along, isInferred: false }] : [];
+    return number ? [{ ...number, text, across, along, isInferred: false }] : [];
   });
 }
 

@@ -1,4 +1,4 @@
-import { findBest, getMedian, sortBy } from '../collections';
+import { findBest, sortBy } from '../collections';
 import { getCenter, uniteSpans, type Span } from '../span';
 import type { NumberLabel } from './numberLabels';
 import { findSlotSpans, getPitch, type AxisEdges, type Slot, type TimeAxis } from './slots';
@@ -42,27 +42,12 @@ function combineLabels(
   return sortBy([...timeLabels, ...numberLabels], ({ along }) => getCenter(along));
 }
 
-/** Completes a period whose start or end was missed, where the other periods print both. */
-function completeTimes(slots: readonly Slot[]): Slot[] {
-  const durations = slots.flatMap(({ start, end }) =>
-    start !== null && end !== null ? end - start : [],
-  );
-  if (durations.length < slots.length / 2) return [...slots];
-  const duration = getMedian(durations);
+/** Gives a numbered period whose times were missed the gap between its neighbors. */
+function fillMissingTimes(slots: readonly Slot[]): Slot[] {
   return slots.map((slot, index) => {
-    if (slot.end !== null) return slot;
-    const [previousEnd, nextStart] = [
-      slots[index - 1]?.end ?? null,
-      slots[index + 1]?.start ?? null,
-    ];
-    if (slot.start === null) {
-      const isBracketed = previousEnd !== null && nextStart !== null && nextStart > previousEnd;
-      return isBracketed ? { ...slot, start: previousEnd, end: nextStart, isInferred: true } : slot;
-    }
-    const isEndTime = nextStart !== null && nextStart - slot.start < duration / 2;
-    return isEndTime
-      ? { ...slot, start: slot.start - duration, end: slot.start }
-      : { ...slot, end: Math.min(slot.start + duration, nextStart ?? Infinity) };
+    const [start, end] = [slots[index - 1]?.end ?? null, slots[index + 1]?.start ?? null];
+    const hasGap = slot.start === null && start !== null && end !== null && end > start;
+    return hasGap ? { ...slot, start, end, isInferred: true } : slot;
   });
 }
 
@@ -95,6 +80,6 @@ export function buildPeriodAxis(
   }));
   return {
     kind: 'periods',
-    slots: addUnlabeledSlots(completeTimes(slots), getPitch(labelSpans) / 2),
+    slots: addUnlabeledSlots(fillMissingTimes(slots), getPitch(labelSpans) / 2),
   };
 }

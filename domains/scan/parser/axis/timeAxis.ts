@@ -73,12 +73,8 @@ export function findTimeAxis(sheet: Sheet, bands: readonly DayBand[]): TimeAxis 
   const start = getBodyStart(bands);
   const gutter = findGutterEdges(sheet, [...times, ...readNumbers], bands[0]?.across.start ?? 0);
   const edges = { start, gutter, body: bands.flatMap((band) => band.edges) };
-  const numbers = addMissingNumbers(
-    sheet,
-    readNumbers,
-    listRows(sheet, readNumbers, gutter),
-    start,
-  );
+  const rows = isHourSequence(readNumbers) ? [] : listRows(sheet, readNumbers, gutter);
+  const numbers = addMissingNumbers(sheet, readNumbers, rows, start);
   const hasRanges = getShare(times, ({ end }) => end !== null) >= 0.5;
   if (isHourSequence(numbers) && numbers.length > times.length) {
     const ticks = numbers.map(({ along, first }) => ({ along, minutes: first * 60 }));

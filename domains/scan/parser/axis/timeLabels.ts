@@ -3,6 +3,7 @@ import {
   findBest,
   findBestChain,
   getLast,
+  getMedian,
   getShare,
   groupRuns,
   listAdjacentPairs,
@@ -13,6 +14,7 @@ import { orientLine, sliceLine, type Line, type Region, type Sheet } from '../pi
 import { getCenter, getLength, getOverlap, uniteSpans } from '../span';
 
 const MAX_LABEL_COUNT = 100;
+const MIN_STACKED_SHARE = 0.7;
 const MAX_PERIOD_MINUTES = 300;
 /** A break between two periods is shorter than this share of the periods around it. */
 const MAX_BREAK_RATIO = 0.7;
@@ -118,8 +120,30 @@ function groupTokens(tokens: readonly TimeToken[]): Run<TimeToken>[] {
   ).map((group) => sortBy(group, ({ across }) => across.start) as Run<TimeToken>);
   const sorted = groups.flat();
   const isStacked =
-    getShare(groups, (group) => group.length === 1) > 0.5 && hasStartsAndEnds(sorted);
+    getShare(groups, (group) => group.length === 1) > MIN_STACKED_SHARE && hasStartsAndEnds(sorted);
   return isStacked ? pairStackedTimes(sorted) : groups;
+}
+
+/** Completes a range whose start or end was missed, where most labels print both. */
+function completeRanges(labels: readonly TimeLabel[]): TimeLabel[] {
+  const durations = labels.flatMap(({ start, end }) => (end === null ? [] : end - start));
+  if (durations.length < labels.length / 2) return [...labels];
+  const duration = getMedian(durations);
+  return labels.map((label, index) => {
+    if (label.end !== null) return label;
+    const time = label.start;
+    const previousEnd = labels[index - 1]?.end ?? null;
+    const nextStart = labels[index + 1]?.start ?? Infinity;
+    const followsPrevious = previousEnd !== null && time - previousEnd < duration / 2;
+    const isEnd =
+      !followsPrevious && (nextStart - time < duration / 2 || previousEnd === time - duration);
+    return isEnd
+      ? { ...label, start: Math.max(time - duration, previousEnd ?? 0), end: time }
+      : {
+          ...label,
+          end: nextStart > time ? Math.min(time + duration, nextStart) : time + duration,
+        };
+  });
 }
 
 /** Reads the times among the axis lines, and drops those that break the ascending order. */
@@ -138,7 +162,7 @@ export function readTimeLabels(sheet: Sheet, lines: readonly Line[]): TimeLabel[
     };
   });
   return findBestChain(
-    labels,
+    completeRanges(labels),
     () => 1,
     (previous, label) =>
       label.start > previous.start && getOverlap(previous.across, label.across) > -sheet.textHeight

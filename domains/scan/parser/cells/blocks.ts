@@ -1,9 +1,10 @@
 import type { Slot } from '../axis/slots';
 import { findClockTimes } from '../clockTimes';
 import { hasNameLine } from '../fields/rows';
+import { getColorDistance } from '../picture/sheet';
 
 import { containsPosition, getCenter, getLength, getOverlap } from '../span';
-import { isSameColor, isSimilarColor, mergeSegments, type Segment } from './segments';
+import { isSameColor, mergeSegments, SIMILAR_COLOR_DISTANCE, type Segment } from './segments';
 import type { TableStyle } from './tableStyle';
 
 /** An edge this much weaker than a block's outline or the table's rulings is not a border. */
@@ -66,20 +67,28 @@ function isSameBlock(
   periods: readonly Slot[],
 ): boolean {
   if (isDetailOf(first, next, periods) || isDetailOf(next, first, periods)) return true;
-  if (!isSimilarColor(first.fill, next.fill)) return false;
   const strength = first.endEdge?.strength ?? 0;
+  // The fill of a thin segment full of text is unreliable, and a weak edge cannot be a large step.
+  const colorDistance = Math.min(getColorDistance(first.fill, next.fill), strength);
+  if (colorDistance > SIMILAR_COLOR_DISTANCE) return false;
   const isFilled = style.isBlockFill(first.fill) && style.isBlockFill(next.fill);
-  if (isStruckThrough(first, next)) return true;
+  if (isStruckThrough(first, next) || !first.endEdge?.reachesSide) return true;
   if (!isFilled && strength < style.rulingStrength * MAX_FAINT_RATIO) return true;
 
   const hasOneName = !hasNameLine(first.lines) || !hasNameLine(next.lines);
   const isContinued = hasOneName || isOneParagraph(first, next);
   if (isFilled && isContinued && hasTimeRange(first) && !hasTimeRange(next)) return true;
+  const isFaint = strength < (first.startEdge?.strength ?? 0) * MAX_FAINT_RATIO;
+  if (
+    isFaint &&
+    isOneParagraph(first, next) &&
+    (isFilled || isInsidePeriod(periods, first.along.end))
+  )
+    return true;
   if (!isSameColor(first.fill, next.fill)) return false;
 
-  const isFaint = strength < (first.startEdge?.strength ?? 0) * MAX_FAINT_RATIO;
   if (isInsidePeriod(periods, first.along.end)) return hasOneName || isFaint;
-  return isFilled && (hasOneName || (isFaint && isContinued));
+  return isFilled && hasOneName;
 }
 
 /**

@@ -12,7 +12,7 @@ import { containsPosition, getCenter, getLength, getOverlap, type Span } from '.
 
 const SAME_COLOR_DISTANCE = 7;
 /** Stripes, gradients and shadows change a median color by up to this distance. */
-const SIMILAR_COLOR_DISTANCE = 24;
+export const SIMILAR_COLOR_DISTANCE = 24;
 
 /** The part of a lane between two neighboring edges. */
 export interface Segment extends Region {

@@ -31,6 +31,11 @@ export interface CellFields {
   weeks: ScannedWeeks | null;
 }
 
+interface CellEntry {
+  cell: Cell;
+  rows: Row[];
+}
+
 function createNameContext(
   sheet: Sheet,
   cell: Cell,
@@ -98,6 +103,20 @@ function readWeeks(rows: readonly Row[]): ScannedWeeks | null {
   return numbers || parity ? { numbers, parity } : null;
 }
 
+function readFields(cell: Cell, rows: readonly Row[], name: CourseName | null): CellFields | null {
+  const text = rows.map((row) => row.text).join('\n');
+  if (!name || name.text === '' || isBreak(name.text) || isBreak(text)) return null;
+  const details = rows.flatMap((row) => row.fields.slice(name.rows.includes(row) ? 1 : 0));
+  return {
+    cell,
+    text,
+    name,
+    classroom: readClassroom(details)?.replace(FIELD_LABEL, '') || null,
+    instructor: readInstructor(details)?.replace(FIELD_LABEL, '') || null,
+    weeks: readWeeks(rows),
+  };
+}
+
 /** Portals list the courses of different weeks in one cell, each with the same sequence of rows. */
 function splitStackedCourses(rows: readonly Row[]): Row[][] {
   const weekIndexes = rows.flatMap(({ weeks }, index) => (weeks ? index : []));
@@ -121,23 +140,19 @@ export function readCellFields(sheet: Sheet, cells: readonly Cell[]): CellFields
     [...rowCounts].map((count) => [count, findUsualNameIndex(rowLists, count)]),
   );
 
-  return entries.flatMap(({ cell, rows }) => {
-    const text = rows.map((row) => row.text).join('\n');
+  const readEntry = ({ cell, rows }: CellEntry, hasInstructorRow: boolean) => {
     const rowIndex = nameIndexes.get(rows.length) ?? null;
-    const name = readCourseName(rows, {
+    const context = {
       ...createNameContext(sheet, cell, rows),
       rowIndex,
       usesCourseCodes,
-    });
-    if (!name || name.text === '' || isBreak(name.text) || isBreak(text)) return [];
-    const details = rows.flatMap((row) => row.fields.slice(name.rows.includes(row) ? 1 : 0));
-    return {
-      cell,
-      text,
-      name,
-      classroom: readClassroom(details)?.replace(FIELD_LABEL, '') || null,
-      instructor: readInstructor(details)?.replace(FIELD_LABEL, '') || null,
-      weeks: readWeeks(rows),
+      hasInstructorRow,
     };
-  });
+    return readFields(cell, rows, readCourseName(rows, context));
+  };
+  const firstPass = entries.flatMap((entry) => readEntry(entry, false) ?? []);
+  const hasInstructorRows =
+    firstPass.length >= MIN_CONVENTION_CELL_COUNT &&
+    getShare(firstPass, ({ instructor }) => instructor !== null) >= MIN_CONVENTION_SHARE;
+  return hasInstructorRows ? entries.flatMap((entry) => readEntry(entry, true) ?? []) : firstPass;
 }

@@ -26,6 +26,8 @@ export interface NameConventions {
   /** The index of the name's row in cells with as many rows, if the table is consistent. */
   rowIndex: number | null;
   usesCourseCodes: boolean;
+  /** Most cells name an instructor, so the last row of words is not part of the name. */
+  hasInstructorRow: boolean;
 }
 
 export interface NameContext extends NameConventions {
@@ -143,7 +145,13 @@ export function readCourseName(rows: readonly Row[], context: NameContext): Cour
     rows: [first],
     isAmbiguous: !hasKind(first, 'text', 'code'),
   };
+  const lastWords = rows
+    .filter(({ fields }) => fields.some(({ kind }) => kind === 'text' || kind === 'person'))
+    .at(-1);
   for (const next of rows.slice(rows.indexOf(first) + 1)) {
+    const isInstructor =
+      context.hasInstructorRow && next === lastWords && !hasSubjectEnding(next.text);
+    if (isInstructor && !endsWithConnector(name.text)) break;
     const continuation = rateContinuation(name.text, name.rows.at(-1) ?? first, next, context);
     name.isAmbiguous ||= continuation === 'likely' || continuation === 'unlikely';
     if (continuation === 'unlikely' || continuation === 'none') break;

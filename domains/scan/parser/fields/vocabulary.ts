@@ -35,7 +35,7 @@ const COURSE_CODE = /^\d{0,2}[A-Z]{2,5}[ -]?[A-Z]?\d[A-Z]{0,2}\d[\dA-Z /-]*$/;
 const PERSON_TITLE =
   /^(?:dr|prof|mr|mrs|ms|miss|mme|herr|frau|ing|lic|mgr|dra|sra?|engr|er)(?:\. ?| )\S|^(?:teacher|instructor|lecturer|faculty|docente|dozent|profesora?) ?:/i;
 const PERSON_INITIALS =
-  /^(?:[A-Z]\. ?){1,3}[A-Z][a-zà-ÿ]{2,}$|^[A-Z][a-zà-ÿ]{2,},? (?:[A-Z]\. ?){1,2}$/;
+  /^(?:[A-Z]\. ?){1,3}[A-Z][a-zà-ÿ]{2,}$|^[A-Z][A-Za-zà-ÿ]{2,},? (?:[A-Z]\. ?){1,2}$/;
 const CJK_PERSON_TITLE =
   /(?:老师|老師|教授|讲师|講師|先生|교수님?|선생님)\d?$|^(?:教师|教師|老师|担当) ?:/;
 const CJK_PERSON_NAME =

@@ -18,12 +18,16 @@ const BASELINE_RADIUS = 9;
 const MIN_BASELINE_RATIO = 2.5;
 const MIN_NOISE_RATIO = 5;
 const MAX_GAP_WITHIN_EDGE = 2;
+const CORNER_RADIUS = 5;
+const MIN_SIDE_RATIO = 0.3;
 const MIN_INK_CONTRAST = 30;
 const MIN_INK_SHARE = 0.02;
 
 /** A ruling or a change of fill that crosses a lane. */
 export interface Edge extends Span {
   strength: number;
+  /** False for an underline or a badge in the middle of the lane. */
+  reachesSide: boolean;
 }
 
 /** The contrast that most of `positions` share at `along`. */
@@ -73,11 +77,18 @@ export function findEdges(sheet: Sheet, lane: Span): Edge[] {
   return groupRuns(
     peaks,
     (previous, peak) => peak.position - previous.position <= MAX_GAP_WITHIN_EDGE + 1,
-  ).map((run) => ({
-    start: run[0].position,
-    end: getLast(run).position + 1,
-    strength: Math.max(...run.map((peak) => peak.strength)),
-  }));
+  ).map((run) => {
+    const span = { start: run[0].position, end: getLast(run).position + 1 };
+    const strength = Math.max(...run.map((peak) => peak.strength));
+    const corner = samplePositions(
+      { start: span.start - CORNER_RADIUS, end: span.end + CORNER_RADIUS },
+      Infinity,
+    );
+    const reachesSide = [positions[0] ?? 0, positions.at(-1) ?? 0].some((across) =>
+      corner.some((along) => sheet.getContrast.along(across, along) >= strength * MIN_SIDE_RATIO),
+    );
+    return { ...span, strength, reachesSide };
+  });
 }
 
 /**

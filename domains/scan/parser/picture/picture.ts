@@ -1,6 +1,7 @@
 import type { RecognizedLine, TextBox } from '@/core/services/textRecognizer';
 
-import type { Bitmap, ScanInput } from '../types';
+import type { Bitmap } from '../types';
+import type { RotatedInput } from './rotation';
 import { applySkew, estimateSkew, removeSkewFromBitmap, removeSkewFromBox } from './skew';
 
 /** Far above any real timetable. These limits bound the time spent on other input. */
@@ -45,7 +46,7 @@ function normalizeText(text: string): string {
     .trim();
 }
 
-export function preparePicture({ page, bitmap }: ScanInput): Picture {
+export function preparePicture({ page, bitmap, restoreBox }: RotatedInput): Picture {
   const [scaleX, scaleY] = [bitmap.width / page.width, bitmap.height / page.height];
   const skew = estimateSkew(bitmap);
   const lines = page.lines
@@ -59,6 +60,6 @@ export function preparePicture({ page, bitmap }: ScanInput): Picture {
     bitmap: removeSkewFromBitmap(bitmap, skew),
     lines,
     convertToPageBox: (box) =>
-      scaleBox(clipBox(applySkew(box, skew), bitmap), 1 / scaleX, 1 / scaleY),
+      restoreBox(scaleBox(clipBox(applySkew(box, skew), bitmap), 1 / scaleX, 1 / scaleY)),
   };
 }

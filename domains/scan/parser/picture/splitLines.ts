@@ -7,7 +7,7 @@ import { orientLine, sliceLine, type Line, type Orientation } from './sheet';
 /** Recognized boxes are padded, so a line must pass a border by this many line heights. */
 const MIN_OVERHANG = 0.7;
 /** A cut moves by up to this many characters to fall on a space. */
-const SPACE_PREFERENCE = 2.5;
+const SPACE_PREFERENCE = 4;
 
 function splitLine(line: RecognizedLine, x: number): RecognizedLine[] {
   const { text, box } = line;

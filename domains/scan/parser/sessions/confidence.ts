@@ -41,6 +41,11 @@ const DOUBTS: Record<string, Doubt> = {
     factor: 0.9,
     applies: ({ session }) => session.slots.some((slot) => slot.isInferred),
   },
+  inferredTimes: {
+    factor: 0.65,
+    applies: ({ session }) =>
+      session.slots.some(({ isInferred, number }) => isInferred && number === null),
+  },
   unlabeledAxis: {
     factor: 0.55,
     applies: ({ axis, session }) => axis?.kind === 'unlabeled' && !session.hasOwnTimes,

@@ -1,7 +1,7 @@
 import { isAxisLabel } from '../axis/axisLabels';
 import { findBest, getMedian, getQuantile, listAdjacentPairs } from '../collections';
 import { findEdges, type Edge } from '../picture/edges';
-import type { Sheet } from '../picture/sheet';
+import { orientLine, sliceLine, type Sheet } from '../picture/sheet';
 import { getCenter, getLength, samplePositions, uniteSpans, type Span } from '../span';
 import type { DayHeader } from './missingHeaders';
 
@@ -34,10 +34,19 @@ function measureBorder(sheet: Sheet, across: number, alongPositions: readonly nu
 
 /** Where the period or time labels centered before `acrossLimit` end, or 0 without labels. */
 function findAxisEnd(sheet: Sheet, alongStart: number, acrossLimit: number): number {
-  const labels = sheet.lines.filter(
-    ({ text, across, along }) =>
-      getCenter(across) < acrossLimit && along.start > alongStart && isAxisLabel(text),
-  );
+  const labels = sheet.lines
+    .map((line) => {
+      // A label may be fused with the text of the first day.
+      const isFused = sheet.orientation === 'daysAsColumns' && !isAxisLabel(line.text);
+      const wordEnd = line.text.search(/ (?=[^\d -]{3})/);
+      return isFused && wordEnd > 0
+        ? orientLine(sliceLine(line, 0, wordEnd), sheet.orientation)
+        : line;
+    })
+    .filter(
+      ({ text, across, along }) =>
+        getCenter(across) < acrossLimit && along.start > alongStart && isAxisLabel(text),
+    );
   return getQuantile(
     labels.map(({ across }) => across.end),
     0.6,

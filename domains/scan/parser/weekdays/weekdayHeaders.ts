@@ -9,8 +9,8 @@ const MAX_DAY_STEP = 3;
 const SKIPPED_DAY_PENALTY = 0.25;
 /** The score for spanning the whole picture, which ranks a table above a mini calendar. */
 const EXTENT_BONUS = 2;
-/** Two full names, three abbreviations or five single letters. */
-const MIN_WEIGHT = 1.95;
+/** Two names, three unusual abbreviations or five single letters. */
+const MIN_WEIGHT = 1.75;
 const MAX_CANDIDATE_COUNT = 3;
 
 export type WeekdayHeader = Line & { weekday: number; weight: number };
@@ -19,6 +19,7 @@ export type WeekdayHeader = Line & { weekday: number; weight: number };
 export interface HeaderCandidate {
   orientation: Orientation;
   headers: WeekdayHeader[];
+  score: number;
 }
 
 export function countDaysBetween(fromWeekday: number, toWeekday: number): number {
@@ -68,11 +69,11 @@ export function findHeaderCandidates({ bitmap, lines }: Picture): HeaderCandidat
     .filter(({ items }) => items.reduce((total, { weight }) => total + weight, 0) >= MIN_WEIGHT);
 
   const candidates: HeaderCandidate[] = [];
-  for (const { orientation, items } of sortBy(chains, ({ score }) => -score)) {
+  for (const { orientation, items, score } of sortBy(chains, (chain) => -chain.score)) {
     // Related languages read the same words; only the best reading is kept.
     const usedBoxes = candidates.flatMap(({ headers }) => headers.map(({ box }) => box));
     if (!items.some(({ box }) => usedBoxes.includes(box))) {
-      candidates.push({ orientation, headers: items });
+      candidates.push({ orientation, headers: items, score });
     }
   }
   return candidates.slice(0, MAX_CANDIDATE_COUNT);

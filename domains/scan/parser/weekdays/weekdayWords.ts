@@ -7,7 +7,7 @@ import { ALPHABET_RANGES, CJK_RANGES, foldText, hasCjk } from '../text';
 import weekdayNames from './weekdayNames.json';
 
 /** How strongly each kind of spelling suggests a weekday. */
-const WEIGHTS = { long: 1, short: 0.9, misspelled: 0.8, prefix: 0.7, cjkLetter: 0.7, letter: 0.4 };
+const WEIGHTS = { long: 1, short: 0.9, misspelled: 0.8, prefix: 0.7, cjkLetter: 0.9, letter: 0.4 };
 const MIN_MISSPELLED_LENGTH = 5;
 const MAX_OTHER_WORD_COUNT = 2;
 const MAX_CJK_NAME_LENGTH = 3;
