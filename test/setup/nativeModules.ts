@@ -2,10 +2,13 @@ import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
-jest.mock('react-native-reanimated', () => ({
+// expo-router's testing library loads this mock too, so the missing hook is added to it.
+jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }));
+
+jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
