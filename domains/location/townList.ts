@@ -1,3 +1,4 @@
+import { foldText } from '@/core/foldText';
 import type { Coordinates } from '@/core/services/deviceLocation';
 
 export interface Town extends Coordinates {
@@ -10,27 +11,10 @@ const MAX_RESULT_COUNT = 8;
 /** Bounds the work for a query such as "s, nowhere". */
 const MAX_CANDIDATE_COUNT = 400;
 
-/** Letters that Unicode does not decompose into a base letter and an accent. */
-const BASE_LETTERS: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  ð: 'd',
-  đ: 'd',
-  ħ: 'h',
-  ı: 'i',
-  ł: 'l',
-  ø: 'o',
-  œ: 'oe',
-  þ: 'th',
-};
-
 /** Makes "St. John's", "saint johns" and "St John’s" equal. */
 export function createSearchKey(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'‘’`ʻ.]/g, '')
-    .replace(/[ßæðđħıłøœþ]/g, (letter) => BASE_LETTERS[letter] ?? letter)
+  return foldText(text)
+    .replace(/['`ʻ.]/g, '')
     .replace(/[\s\-–/()]+/g, ' ')
     .replace(/\bsaint /g, 'st ')
     .trim();

@@ -14,7 +14,9 @@ const createPin = (x, y) => centerRect({ x, y }, { width: 32, height: 32 });
 
 function placeAround(pins, route = []) {
   return placeLabels(
-    pins.map((pin) => listLabelCandidates(pin, LABEL_SIZE, BOUNDS, route)),
+    pins.map((pin) =>
+      listLabelCandidates(pin, LABEL_SIZE, { bounds: BOUNDS, route, markers: pins }),
+    ),
     pins,
   );
 }
@@ -35,6 +37,11 @@ test('a label avoids the route', () => {
     ],
   ];
   expect(placeAround([createPin(180, 250)], route)).toEqual([{ x: 120, y: 272, ...LABEL_SIZE }]);
+});
+
+test('a label keeps away from another pin', () => {
+  const [label] = placeAround([createPin(180, 250), createPin(180, 160)]);
+  expect(label).toEqual({ x: 120, y: 272, ...LABEL_SIZE });
 });
 
 test('a label gives up its best position when another has no alternative', () => {
