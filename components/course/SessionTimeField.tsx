@@ -1,4 +1,5 @@
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import Clock from 'lucide-react-native/icons/clock';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -71,6 +72,12 @@ function PeriodsField({ value, periods, onChange }: SessionTimeFieldProps) {
         isDisabled={startPeriod + periodCount > periods.length}
         onPress={() => setPeriodCount(periodCount + 1)}
       />
+      <IconButton
+        icon={Clock}
+        variant="inset"
+        label="Set exact times"
+        onPress={() => onChange(createCustomTiming(getSessionTimes(value, periods), periods))}
+      />
       {isPicking && (
         <StartPeriodSheet
           value={value}
@@ -135,7 +142,7 @@ export function SessionTimeField(props: SessionTimeFieldProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingLeft: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, paddingLeft: SPACING.sm },
   largeRow: { flexWrap: 'wrap', paddingLeft: SPACING.lg },
   summary: { flexGrow: 1, minHeight: SIZES.field, justifyContent: 'center' },
   largeSummary: { width: '100%' },

@@ -5,7 +5,7 @@ import type { Schedule } from '@/domains/schedule/schema';
 
 import { createCourse, createSession } from './defaults';
 import { type Course, courseSchema, findSessionIssue, type Session, sessionSchema } from './schema';
-import { createPeriodTiming, moveTiming, type Slot } from './slots';
+import { createPeriodTiming, type Slot } from './slots';
 import { listPatternWeeks } from './weeks';
 
 /** A course with the rows that the editor saves with it. */
@@ -43,17 +43,24 @@ export function createCourseDraft(
   return { course, sessions: [session], reminders: [] };
 }
 
-/** A further session, with the length and weeks of the `previous` one. */
+/**
+ * A further session of a course that has `sessions`. It takes the times and weeks of one that
+ * starts in the same period, or else the length and weeks of the last.
+ */
 export function createNextSession(
   { periods, timetable }: Schedule,
-  previous: Session | undefined,
+  sessions: readonly Session[],
   fields: Pick<Session, 'id' | 'courseId' | 'weekday' | 'startPeriod'>,
 ): Session {
-  const timing = previous
-    ? moveTiming(previous, fields.startPeriod, periods)
-    : createPeriodTiming(fields.startPeriod, 1, periods);
-  const weeks = previous?.weeks ?? listPatternWeeks('every', timetable.weekCount);
-  return createSession({ ...fields, ...timing, weeks });
+  const sameStart = sessions.find(({ startPeriod }) => startPeriod === fields.startPeriod);
+  const template = sameStart ?? sessions.at(-1);
+  return createSession({
+    ...fields,
+    ...createPeriodTiming(fields.startPeriod, template?.periodCount ?? 1, periods),
+    customStart: sameStart?.customStart ?? null,
+    customEnd: sameStart?.customEnd ?? null,
+    weeks: template?.weeks ?? listPatternWeeks('every', timetable.weekCount),
+  });
 }
 
 export function findCourseDraft(schedule: Schedule, courseId: string): CourseDraft | null {

@@ -52,23 +52,6 @@ export function createCustomTiming(
   };
 }
 
-/** A timing as long as `timing` that begins with the period `startPeriod`. */
-export function moveTiming(
-  timing: SessionTiming,
-  startPeriod: number,
-  periods: readonly PeriodTimes[],
-): SessionTiming {
-  const moved = createPeriodTiming(startPeriod, timing.periodCount, periods);
-  if (timing.customStart === null) return moved;
-  const original = createPeriodTiming(timing.startPeriod, 1, periods);
-  const shift =
-    getSessionTimes(moved, periods).startMinute - getSessionTimes(original, periods).startMinute;
-  const times = getSessionTimes(timing, periods);
-  const startMinute = times.startMinute + shift;
-  if (startMinute < 0 || startMinute >= MINUTES_PER_DAY) return moved;
-  return createCustomTiming({ startMinute, endMinute: times.endMinute + shift }, periods);
-}
-
 /** For each period, the first of `sessions` that meets during it on `weekday`. */
 export function listOccupants<Occupant extends Slot>(
   sessions: readonly Occupant[],
