@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 
 import { UpcomingClasses } from '@/components/changes/UpcomingClasses';
+import { CourseItems } from '@/components/item/CourseItems';
 import { Card } from '@/components/ui/Card';
 import { StackHeader } from '@/components/ui/Headers';
 import { IconButton } from '@/components/ui/IconButton';
@@ -59,7 +60,7 @@ export function CourseDetail({ summary, date }: CourseDetailProps) {
           </Section>
         )}
         <ClassTimes summary={summary} />
-        <CourseSettings summary={summary} onEdit={openEditor} />
+        <CourseSettings summary={summary} />
         {course.note && (
           <Section title="Note">
             <Card>
@@ -67,6 +68,7 @@ export function CourseDetail({ summary, date }: CourseDetailProps) {
             </Card>
           </Section>
         )}
+        {isActive && <CourseItems courseId={course.id} />}
         {isActive && <UpcomingClasses course={course} />}
       </ScreenScrollView>
     </Screen>

@@ -2,47 +2,51 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 
 import { LocationField } from '@/components/location/LocationField';
+import { describeReminders } from '@/components/reminder/describeReminders';
+import { ReminderField } from '@/components/reminder/ReminderField';
 import { useSave } from '@/components/schedule/useSave';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { upsertById } from '@/core/collections';
+import type { CourseDraft } from '@/domains/course/draft';
+import { saveCourse } from '@/domains/course/edits';
 import type { CourseSummary } from '@/domains/course/search';
 import { formatPlace } from '@/domains/location/geography';
-import { getPlace, NO_PLACE, type Place } from '@/domains/location/schema';
+import { getPlace, NO_PLACE } from '@/domains/location/schema';
+import { listDefaultReminders } from '@/domains/reminder/edits';
 
-interface CourseSettingsProps {
-  summary: CourseSummary;
-  onEdit: () => void;
-}
-
-/** The location and reminders of a course. They are read-only in an inactive timetable. */
-export function CourseSettings({ summary: { course, schedule }, onEdit }: CourseSettingsProps) {
+/** The location and reminders of a course, which save as they change in the active timetable. */
+export function CourseSettings({ summary }: { summary: CourseSummary }) {
+  const { course, sessions, schedule } = summary;
   const { saveEdit } = useSave();
-  const { isActive } = schedule.timetable;
   const place = getPlace(course);
+  const reminders = schedule.reminders.filter(({ courseId }) => courseId === course.id);
 
-  function savePlace(pickedPlace: Place | null) {
-    const edited = { ...course, ...(pickedPlace ?? NO_PLACE) };
-    saveEdit(
-      course.timetableId,
-      (current) => ({ ...current, courses: upsertById(current.courses, [edited]) }),
-      { message: pickedPlace ? 'Location saved' : 'Location removed', canUndo: true },
+  function saveFields(fields: Partial<CourseDraft>) {
+    saveEdit(course.timetableId, (current) =>
+      saveCourse(current, { course, sessions, reminders, ...fields }),
     );
   }
 
+  if (!schedule.timetable.isActive) {
+    return (
+      <ListGroup>
+        <ListRow icon={MapPin} title="Location" value={place ? formatPlace(place) : 'None'} />
+        <ListRow
+          icon={AlarmClock}
+          title="Reminders"
+          value={describeReminders(reminders, listDefaultReminders(schedule))}
+        />
+      </ListGroup>
+    );
+  }
   return (
     <ListGroup>
-      {isActive ? (
-        <LocationField value={place} placeholder="Add" onChange={savePlace} />
-      ) : (
-        <ListRow icon={MapPin} title="Location" value={place ? formatPlace(place) : 'None'} />
-      )}
-      <ListRow
-        icon={AlarmClock}
-        title="Reminders"
-        value={'REMINDERS'}
-        onPress={isActive ? onEdit : undefined}
+      <LocationField
+        value={place}
+        placeholder="Add"
+        onChange={(picked) => saveFields({ course: { ...course, ...(picked ?? NO_PLACE) } })}
       />
+      <ReminderField value={reminders} onChange={(edited) => saveFields({ reminders: edited })} />
     </ListGroup>
   );
 }

@@ -1,6 +1,7 @@
 import { type Control, useController, useWatch } from 'react-hook-form';
 
 import { LocationField } from '@/components/location/LocationField';
+import { ReminderField } from '@/components/reminder/ReminderField';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { abbreviateName } from '@/domains/course/abbreviation';
@@ -51,6 +52,7 @@ export function DetailFields({ control }: FieldProps) {
     <>
       <ListGroup>
         <PlaceField control={control} />
+        <ReminderField value={reminders.value} onChange={reminders.onChange} />
       </ListGroup>
       <AbbreviatedNameField control={control} />
       <FormTextField

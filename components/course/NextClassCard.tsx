@@ -68,7 +68,7 @@ export function NextClassCard({ summary }: { summary: CourseSummary }) {
   const { course, sessions } = summary;
   const today = useToday();
   const occurrence = useNextOccurrence(summary);
-  const place = occurrence?.place ?? [course, ...sessions].map(getPlace).find(Boolean);
+  const place = occurrence ? occurrence.place : [course, ...sessions].map(getPlace).find(Boolean);
   const styles = useStyles();
   const { formatRelativeDate, formatTimeRange } = useFormatter();
 

@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { describeOverlaps, type Overlap } from '@/domains/course/overlap';
 import { type Session, sessionSchema } from '@/domains/course/schema';
+import { NO_PLACE } from '@/domains/location/schema';
 import type { Schedule } from '@/domains/schedule/schema';
 import { SPACING } from '@/tokens/layout';
 
@@ -41,6 +42,11 @@ export function SessionCard({
   const findError = (field: keyof Session) => issues.find(({ path }) => path[0] === field)?.message;
   const updateSession = (fields: Partial<Session>) => onChange({ ...session, ...fields });
 
+  function toggleOverrides() {
+    if (showsOverrides) updateSession({ classroom: null, instructor: null, ...NO_PLACE });
+    setShowsOverrides(!showsOverrides);
+  }
+
   return (
     <Card isFlush role="group" aria-label={`Class time ${number}`} style={styles.card}>
       <WeekdayField
@@ -73,14 +79,12 @@ export function SessionCard({
       {onRemove && (
         <View style={styles.footer}>
           <View style={styles.footerLink}>
-            {!showsOverrides && (
-              <Button
-                label="Different room or instructor"
-                variant="link"
-                size="small"
-                onPress={() => setShowsOverrides(true)}
-              />
-            )}
+            <Button
+              label={showsOverrides ? 'Same as the course' : 'Different room or instructor'}
+              variant="link"
+              size="small"
+              onPress={toggleOverrides}
+            />
           </View>
           <IconButton
             icon={Trash}

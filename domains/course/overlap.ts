@@ -6,6 +6,8 @@ import type { Course, Session } from './schema';
 import { getSessionTimes, hasOverlap } from './sessionTimes';
 import { describeWeeks, findWeekPattern } from './weeks';
 
+const MAX_LISTED_COUNT = 3;
+
 export interface Overlap {
   /** Null for another session of the same course. */
   course: Course | null;
@@ -41,10 +43,13 @@ export function listOverlaps(
 
 /** "Overlaps Spanish II in weeks 1 and 3" */
 export function describeOverlaps(overlaps: readonly Overlap[], weekCount: number): string {
-  const phrases = overlaps.map(({ course, weeks }) => {
+  const overlapsByWeeks = groupBy(overlaps, ({ weeks }) => {
     const preposition = findWeekPattern(weeks, weekCount) === 'every' ? '' : 'in ';
-    const name = course?.name ?? 'another time of this course';
-    return `${name} ${preposition}${describeWeeks(weeks, weekCount).toLowerCase()}`;
+    return preposition + describeWeeks(weeks, weekCount).toLowerCase();
   });
-  return `Overlaps ${formatList(phrases, 3)}`;
+  const phrases = [...overlapsByWeeks].map(([weeksText, group]) => {
+    const names = group.map(({ course }) => course?.name ?? 'another time of this course');
+    return `${formatList(names, MAX_LISTED_COUNT)} ${weeksText}`;
+  });
+  return `Overlaps ${formatList(phrases, MAX_LISTED_COUNT)}`;
 }

@@ -115,7 +115,7 @@ export const states: ScreenState[] = [
   {
     name: 'editor-write-failed',
     route: FREE_CELL,
-    query: { ...TYPICAL, fail: 'writes' },
+    query: { ...TYPICAL, fail: 'writes', weather: 'none', offline: true },
     steps: async (page) => {
       await enterName(page, 'Physics');
       await pressButton(page, 'Save');

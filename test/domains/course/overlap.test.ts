@@ -58,3 +58,9 @@ test('a course with two overlapping sessions is named once', () => {
     'Overlaps Math in weeks 2 and 5',
   );
 });
+
+test('courses that overlap in the same weeks share one phrase', () => {
+  const overlaps = ['Math', 'Art'].map((name) => ({ course: { name }, weeks: ODD_WEEKS }));
+
+  expect(describeOverlaps(overlaps, 20)).toBe('Overlaps Math and Art in odd weeks');
+});
