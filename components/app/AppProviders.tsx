@@ -8,8 +8,8 @@ import { SheetHost } from '@/components/ui/SheetHost';
 import { ThemeProvider } from '@/components/ui/ThemeProvider';
 import { ToastProvider } from '@/components/ui/Toast';
 import { ClockProvider } from '@/core/clock';
-import { DatabaseContext } from '@/core/database/context';
 import { FormatterProvider } from '@/core/locale';
+import { CalendarExporterContext } from '@/domains/calendar/hooks';
 import { ScheduleStoreContext } from '@/domains/schedule/hooks';
 import { PreferencesContext } from '@/domains/settings/hooks';
 
@@ -20,7 +20,7 @@ export function AppProviders({ data, children }: PropsWithChildren<{ data: AppDa
   const theme = useStore(data.preferencesStore, (preferences) => preferences.theme);
 
   return (
-    <DatabaseContext value={data.database}>
+    <CalendarExporterContext value={data.calendarExporter}>
       <ScheduleStoreContext value={data.scheduleStore}>
         <PreferencesContext value={data.preferencesStore}>
           <ClockProvider>
@@ -38,6 +38,6 @@ export function AppProviders({ data, children }: PropsWithChildren<{ data: AppDa
           </ClockProvider>
         </PreferencesContext>
       </ScheduleStoreContext>
-    </DatabaseContext>
+    </CalendarExporterContext>
   );
 }

@@ -7,9 +7,10 @@ import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 
-import { type Database, openDatabase } from '@/core/database/open';
+import { openDatabase } from '@/core/database/open';
 import type { Services } from '@/core/services';
 import { useServices } from '@/core/services/context';
+import { type CalendarExporter, createCalendarExporter } from '@/domains/calendar/exporter';
 import { createScheduleStore, type ScheduleStore } from '@/domains/schedule/store';
 import { readPreferences } from '@/domains/settings/repository';
 import type { Preferences } from '@/domains/settings/schema';
@@ -23,7 +24,7 @@ const FONTS = {
 };
 
 export interface AppData {
-  database: Database;
+  calendarExporter: CalendarExporter;
   scheduleStore: ScheduleStore;
   preferencesStore: StoreApi<Preferences>;
 }
@@ -38,9 +39,10 @@ async function loadAppData(services: Services): Promise<AppData> {
     services.openSqliteClient().then(openDatabase),
     readPreferences(services.keyValueStorage),
   ]);
+  const scheduleStore = createScheduleStore(database);
   return {
-    database,
-    scheduleStore: createScheduleStore(database),
+    scheduleStore,
+    calendarExporter: createCalendarExporter(services, database, scheduleStore),
     preferencesStore: createStore(() => preferences),
   };
 }

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import CalendarArrowUp from 'lucide-react-native/icons/calendar-arrow-up';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Clock from 'lucide-react-native/icons/clock';
@@ -12,6 +11,7 @@ import Palette from 'lucide-react-native/icons/palette';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Share2 from 'lucide-react-native/icons/share-2';
 
+import { CalendarSettingsRow } from '@/components/calendar/CalendarSettingsRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
@@ -75,11 +75,7 @@ export function SettingsMenu() {
             title="Class reminders"
             onPress={() => router.push('/settings/reminders')}
           />
-          <ListRow
-            icon={CalendarArrowUp}
-            title="Calendar"
-            onPress={() => router.push('/settings/calendar')}
-          />
+          <CalendarSettingsRow />
         </ListGroup>
       </Section>
       <Section title="Your timetables">

@@ -2,6 +2,11 @@ import { useState } from 'react';
 
 import { useSave } from '@/components/schedule/useSave';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useToast } from '@/components/ui/Toast';
+import { formatCount } from '@/core/text';
+import { useCalendarExporter, useExportState } from '@/domains/calendar/hooks';
 import { useScheduleStore } from '@/domains/schedule/hooks';
 import type { Timetable } from '@/domains/timetable/schema';
 import { describeContents } from '@/domains/timetable/wording';
@@ -14,9 +19,26 @@ interface DeleteTimetableSheetProps {
 export function DeleteTimetableSheet({ timetable, onClose }: DeleteTimetableSheetProps) {
   const store = useScheduleStore();
   const { reportWrite } = useSave();
-  const [contents] = useState(() => describeContents(store.getSchedule(timetable.id)));
+  const exporter = useCalendarExporter();
+  const { showToast } = useToast();
+  const [schedule] = useState(() => store.getSchedule(timetable.id));
+  const [removesEvents, setRemovesEvents] = useState(true);
+  const { state } = useExportState(schedule);
+  const eventCount = state && 'eventCount' in state ? state.eventCount : 0;
+  const contents = describeContents(schedule);
 
-  function deleteTimetable() {
+  async function deleteTimetable() {
+    // The events go first: without the timetable, the student could not retry their removal.
+    if (eventCount > 0 && removesEvents) {
+      const removal = await exporter.removeEvents(schedule);
+      if (removal.status === 'failed') {
+        showToast({
+          message: 'Couldn’t remove the calendar events, so the timetable was kept.',
+          isError: true,
+        });
+        return;
+      }
+    }
     const result = store.deleteTimetable(timetable.id);
     const successor = timetable.isActive ? store.getState().schedule?.timetable : undefined;
     const message = `Deleted ${timetable.name}${successor ? `. ${successor.name} is now active.` : ''}`;
@@ -29,8 +51,18 @@ export function DeleteTimetableSheet({ timetable, onClose }: DeleteTimetableShee
       message={`${contents ? `Its ${contents} will be deleted too` : 'It has no courses'}. This cannot be undone.`}
       confirmLabel="Delete timetable"
       isDestructive
-      onConfirm={deleteTimetable}
+      onConfirm={() => void deleteTimetable()}
       onClose={onClose}
-    />
+    >
+      {eventCount > 0 && (
+        <ListGroup>
+          <SwitchRow
+            title={`Remove its ${formatCount(eventCount, 'calendar event')} too`}
+            isOn={removesEvents}
+            onChange={setRemovesEvents}
+          />
+        </ListGroup>
+      )}
+    </ConfirmSheet>
   );
 }

@@ -11,7 +11,7 @@ type TableWithId = SQLiteTable & { id: SQLiteColumn };
 // Keeps the widest table far below SQLite's limit of 32,766 bound parameters.
 const ROWS_PER_STATEMENT = 200;
 
-function splitIntoBatches<Value>(values: readonly Value[]): Value[][] {
+export function splitIntoBatches<Value>(values: readonly Value[]): Value[][] {
   return Array.from({ length: Math.ceil(values.length / ROWS_PER_STATEMENT) }, (_, index) =>
     values.slice(index * ROWS_PER_STATEMENT, (index + 1) * ROWS_PER_STATEMENT),
   );

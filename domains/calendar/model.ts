@@ -6,7 +6,8 @@ export const calendarLinks = sqliteTable(
   'calendar_links',
   {
     timetableId: createTimetableIdColumn(),
-    // No foreign key: a link outlives its session until the event is removed.
+    // An extra class links by the id of its change. There is no foreign key, because a link
+    // outlives its session until the event is removed.
     sessionId: text().notNull(),
     occurrenceDate: text().notNull(),
     systemEventId: text().notNull(),

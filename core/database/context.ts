@@ -1,5 +1,0 @@
-import { createRequiredContext } from '@/core/requiredContext';
-
-import type { Database } from './open';
-
-export const [DatabaseContext, useDatabase] = createRequiredContext<Database>('Database');
