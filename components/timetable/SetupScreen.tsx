@@ -1,10 +1,10 @@
 import { useNavigation } from 'expo-router';
-import { CommonActions } from 'expo-router/react-navigation';
 import { type PropsWithChildren, useEffect, useState } from 'react';
 
 import { useSave } from '@/components/schedule/useSave';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { ListGroup } from '@/components/ui/ListGroup';
+import { RESET_TO_WEEK } from '@/components/ui/navigation';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { useScheduleStore } from '@/domains/schedule/hooks';
@@ -13,11 +13,6 @@ import type { TermSettings } from '@/domains/timetable/termEdits';
 
 import { TimetableNameField } from './TimetableNameField';
 import type { useTermForm } from './useTermForm';
-
-// Setup opens above Onboarding, Settings, Import or Scan, and Back must return to none of them.
-const RESET_TO_WEEK = CommonActions.reset({
-  routes: [{ name: '(tabs)', state: { routes: [{ name: 'week' }] } }],
-});
 
 interface SetupScreenProps extends PropsWithChildren {
   title: string;

@@ -7,6 +7,8 @@ import { getTermRange, getWeekNumber, type Term } from '@/domains/schedule/term'
 
 import { getPeriodEnd, getPeriodStart, type PeriodTimes, type Timetable } from './schema';
 
+const MAX_NAMED_COURSES = 8;
+
 /** "08:00–08:45" */
 export function formatPeriodTimes(first: PeriodTimes, formatter: Formatter, last = first): string {
   return formatter.formatTimeRange({
@@ -58,6 +60,9 @@ export function describeContents({ courses, reminders, items, changes }: Schedul
 
 /** "Math uses" or "Math and Physics use" */
 export function describeBlockingCourses(courses: readonly Course[]): string {
-  const names = formatList(courses.map(({ name }) => name));
+  const names = formatList(
+    courses.map(({ name }) => name),
+    MAX_NAMED_COURSES,
+  );
   return `${names} ${courses.length === 1 ? 'uses' : 'use'}`;
 }
