@@ -29,7 +29,7 @@ export function BlockFace({ entry, size, metrics, status, renderInBlank }: Block
   const { formatCompactTime } = useFormatter();
   const appearance = getBlockAppearance(entry, status, useScheme());
   const tags = listEntryTags(entry, status);
-  if (!isClass(entry)) {
+  if (!isClass(entry) && tags.length === 0) {
     tags.push({ icon: ITEM_ICONS[entry.item.kind], label: formatCompactTime(entry.startMinute) });
   }
   const textProps = { entry, size, metrics, appearance, tags };

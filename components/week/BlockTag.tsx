@@ -1,26 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import type { StatusLabelProps } from '@/components/ui/StatusLabel';
+import { Icon, type IconComponent } from '@/components/ui/Icon';
 import type { TagLayout } from '@/domains/schedule/grid/blockText';
 import type { GridMetrics } from '@/domains/schedule/grid/metrics';
 
 import { GridText } from './GridText';
 
-interface BlockTagProps {
-  tag: StatusLabelProps;
-  layout: TagLayout;
+interface BlockTagProps extends TagLayout {
+  icon: IconComponent;
   color: string;
   metrics: GridMetrics;
 }
 
-export function BlockTag({ tag, layout, color, metrics }: BlockTagProps) {
+export function BlockTag({ icon, label, isStacked, color, metrics }: BlockTagProps) {
   return (
-    <View style={layout === 'inline' && styles.inline}>
+    <View style={!isStacked && styles.inline}>
       <View style={[styles.icon, { height: metrics.lineHeight }]}>
-        <Icon icon={tag.icon} size="tiny" color={color} />
+        <Icon icon={icon} size="tiny" color={color} />
       </View>
-      {layout !== 'icon' && <GridText lines={[tag.label]} metrics={metrics} style={{ color }} />}
+      {label !== null && <GridText lines={[label]} metrics={metrics} style={{ color }} />}
     </View>
   );
 }

@@ -58,8 +58,8 @@ export function GridCanvas({ layout, showsNow, renderDay }: GridCanvasProps) {
   const { axisWidth, columnWidth } = metrics;
   const span = { left: axisWidth, width: columnWidth * days.length };
   const labelledRows = scale.rows.filter(({ kind }) => kind !== 'break');
-  const linedRows = labelledRows.filter(
-    (row, index) => index === 0 || scale.rows[scale.rows.indexOf(row) - 1]?.kind !== 'break',
+  const linedRows = scale.rows.filter(
+    ({ kind }, index) => kind !== 'break' && scale.rows[index - 1]?.kind !== 'break',
   );
 
   return (
@@ -80,11 +80,8 @@ export function GridCanvas({ layout, showsNow, renderDay }: GridCanvasProps) {
       </View>
       {days.map((day) => (
         // An uncollapsed view keeps a screen reader within one day until it has read all of it.
-        <View
-          key={day.date}
-          collapsable={false}
-          style={[{ width: columnWidth }, day.daysOff && styles.dayOff]}
-        >
+        <View key={day.date} collapsable={false} style={{ width: columnWidth }}>
+          {day.daysOff && <View style={styles.dayOff} />}
           {renderDay(day)}
         </View>
       ))}
@@ -107,5 +104,10 @@ const useStyles = createStyles((colors) => ({
   },
   // Opaque, so that the current-time line passes behind it.
   breakText: { paddingHorizontal: SPACING.xs, backgroundColor: colors.inset },
-  dayOff: { borderRadius: RADII.block, backgroundColor: colors.inset },
+  dayOff: {
+    position: 'absolute',
+    inset: BLOCK_GAP / 2,
+    borderRadius: RADII.block,
+    backgroundColor: colors.inset,
+  },
 }));

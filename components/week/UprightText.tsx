@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { StatusLabelProps } from '@/components/ui/StatusLabel';
 import { useFormatter } from '@/core/locale';
 import { type BlockSize, fitBlockText, ROOMY_WIDTH } from '@/domains/schedule/grid/blockText';
 import { type GridEntry, isClass } from '@/domains/schedule/grid/entries';
@@ -9,6 +8,7 @@ import type { GridMetrics } from '@/domains/schedule/grid/metrics';
 
 import type { BlockAppearance } from './blockAppearance';
 import { BlockTag } from './BlockTag';
+import type { EntryTag } from './entryLabels';
 import { GridText } from './GridText';
 
 export interface BlockTextProps {
@@ -16,7 +16,7 @@ export interface BlockTextProps {
   size: BlockSize;
   metrics: GridMetrics;
   appearance: BlockAppearance;
-  tags: StatusLabelProps[];
+  tags: EntryTag[];
 }
 
 interface UprightTextProps extends BlockTextProps {
@@ -33,7 +33,7 @@ export function UprightText(props: UprightTextProps) {
     isClass(entry) && (entry.variant === 'moved' || entry.session?.customStart !== null);
   const showsTime = isClass(entry) && (hasOwnTimes || size.width >= ROOMY_WIDTH);
   const text = fitBlockText(entry, size, metrics, {
-    tagLabels: tags.map(({ label }) => label),
+    tags,
     times: showsTime ? [`${start}–${formatCompactTime(entry.endMinute)}`, start] : [],
   });
   const detailStyle = { color: appearance.detailColor };
@@ -56,8 +56,8 @@ export function UprightText(props: UprightTextProps) {
             layout && (
               <BlockTag
                 key={tag.label}
-                tag={tag}
-                layout={layout}
+                icon={tag.icon}
+                {...layout}
                 color={appearance.detailColor}
                 metrics={metrics}
               />
@@ -68,8 +68,9 @@ export function UprightText(props: UprightTextProps) {
           <View style={styles.room}>
             {text.hasRoomIcon && tags[0] && (
               <BlockTag
-                tag={tags[0]}
-                layout="icon"
+                icon={tags[0].icon}
+                label={null}
+                isStacked={false}
                 color={appearance.detailColor}
                 metrics={metrics}
               />

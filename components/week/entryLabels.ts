@@ -1,8 +1,10 @@
 import { STATUS_LABELS, VARIANT_LABELS } from '@/components/schedule/statusLabels';
 import type { StatusLabelProps } from '@/components/ui/StatusLabel';
 import type { Formatter } from '@/core/format';
+import { describeSegmentTime, ITEM_KIND_LABELS } from '@/domains/item/wording';
+import type { TagLabels } from '@/domains/schedule/grid/blockText';
 import { getEntryName, type GridEntry, isClass } from '@/domains/schedule/grid/entries';
-import { isTakingPlace } from '@/domains/schedule/occurrences';
+import { isTakingPlace, type OccurrenceVariant } from '@/domains/schedule/occurrences';
 import { getOccurrenceStatus, type OccurrenceStatus } from '@/domains/schedule/status';
 
 const BLOCK_STATUS_TAGS: Record<OccurrenceStatus, StatusLabelProps | null> = {
@@ -11,7 +13,17 @@ const BLOCK_STATUS_TAGS: Record<OccurrenceStatus, StatusLabelProps | null> = {
   upcoming: null,
 };
 
-const ITEM_KIND_LABELS = { event: 'Event', reminder: 'Reminder', phoneEvent: 'Calendar event' };
+const SHORT_VARIANT_LABELS: Partial<Record<OccurrenceVariant, string>> = {
+  cancelled: 'Off',
+  roomChanged: 'Room',
+};
+
+export type EntryTag = StatusLabelProps & TagLabels;
+
+function getVariantTag(variant: OccurrenceVariant): EntryTag | null {
+  const tag = VARIANT_LABELS[variant];
+  return tag && { ...tag, shortLabel: SHORT_VARIANT_LABELS[variant] };
+}
 
 /** Null for a class that does not take place, and for a reminder that is still to be done. */
 export function getEntryStatus(entry: GridEntry, now: Date): OccurrenceStatus | null {
@@ -21,18 +33,13 @@ export function getEntryStatus(entry: GridEntry, now: Date): OccurrenceStatus | 
 }
 
 /** The entry's change and its status, each as an icon and a short label. */
-export function listEntryTags(
-  entry: GridEntry,
-  status: OccurrenceStatus | null,
-): StatusLabelProps[] {
-  const variantTag = isClass(entry) ? VARIANT_LABELS[entry.variant] : null;
+export function listEntryTags(entry: GridEntry, status: OccurrenceStatus | null): EntryTag[] {
+  const variantTag = isClass(entry) ? getVariantTag(entry.variant) : null;
   return [variantTag, status && BLOCK_STATUS_TAGS[status]].filter((tag) => tag !== null);
 }
 
 export function formatEntryTime(entry: GridEntry, formatter: Formatter): string {
-  if (!isClass(entry) && entry.isAllDay) return 'All day';
-  if (entry.startMinute === entry.endMinute) return formatter.formatTime(entry.startMinute);
-  return formatter.formatTimeRange(entry);
+  return isClass(entry) ? formatter.formatTimeRange(entry) : describeSegmentTime(entry, formatter);
 }
 
 /** A class's room, or an item's kind. */

@@ -5,6 +5,8 @@ const MINOR_WORDS = new Set(
 );
 const VOWELS = 'aeiouyàáâãäåæèéêëìíîïòóôõöøùúûüаеёиоуыэюя';
 const SYLLABLE = new RegExp(`[${VOWELS}]+[^${VOWELS}]+(?=[${VOWELS}])`, 'gi');
+/** Up to the first consonant after a vowel, for a word whose first syllable is too long. */
+const WORD_ONSET = new RegExp(`^[^${VOWELS}]*[${VOWELS}]+[^${VOWELS}]`, 'i');
 const PREFIX = /^(astro|bio|electro|geo|intro|macro|micro|neuro|photo|thermo)/i;
 const LETTERS_ONLY = /^[a-zà-öø-ɏа-яё]+$/i;
 /** A level or a code, such as "II" or "101", tells two courses apart and is kept whole. */
@@ -35,9 +37,10 @@ export function listWordStems(word: string): string[] {
     .map((match) => rest.slice(0, match.index + match[0].length).replace(/(.)\1$/, '$1'))
     .filter(({ length }) => length >= MIN_STEM_LENGTH)
     .map((stem) => prefix + stem);
-  return [prefix, ...syllableStems].filter(
-    ({ length }) => length > 0 && word.length - length >= MIN_OMITTED_LENGTH,
-  );
+  const isUseful = ({ length }: string) =>
+    length >= MIN_STEM_LENGTH && word.length - length >= MIN_OMITTED_LENGTH;
+  const stems = [prefix, ...syllableStems].filter(isUseful);
+  return stems.length > 0 ? stems : [WORD_ONSET.exec(word)?.[0] ?? ''].filter(isUseful);
 }
 
 /** "DSA" for "Data Structures and Algorithms", and "OC II" for "Organic Chemistry II". */

@@ -1,5 +1,6 @@
 import { ICON_SIZES, SPACING } from '@/tokens/layout';
 
+import { isTakingPlace } from '../occurrences';
 import { type GridEntry, isClass } from './entries';
 import { type GridMetrics, ROUNDING_TOLERANCE } from './metrics';
 import { fitName, fitRoom, fitTitle, type TextBox } from './textFit';
@@ -19,8 +20,17 @@ export interface BlockSize {
   height: number;
 }
 
-/** `stacked` puts the icon above the label, and `icon` leaves the label to screen readers. */
-export type TagLayout = 'inline' | 'stacked' | 'icon';
+export interface TagLabels {
+  label: string;
+  shortLabel?: string;
+}
+
+export interface TagLayout {
+  /** Null leaves only the icon. */
+  label: string | null;
+  /** Puts the icon on a line of its own, above the label. */
+  isStacked: boolean;
+}
 
 export interface BlockText {
   paddingX: number;
@@ -43,7 +53,7 @@ export function fitEntryName(entry: GridEntry, box: TextBox): string[] {
 }
 
 function getRoom(entry: GridEntry): string | null {
-  return isClass(entry) ? entry.classroom : null;
+  return isClass(entry) && isTakingPlace(entry) ? entry.classroom : null;
 }
 
 function getPaddingX(width: number): number {
@@ -53,14 +63,17 @@ function getPaddingX(width: number): number {
 
 /** The most that a tag can show in `width` points with `lineCount` lines. */
 function chooseTagLayout(
-  label: string,
+  tag: TagLabels,
   width: number,
   lineCount: number,
   fontSize: number,
 ): TagLayout {
-  const labelWidth = measureText(label) * fontSize;
-  if (ICON_SIZES.tiny + labelWidth <= width) return 'inline';
-  return lineCount > 1 && labelWidth <= width ? 'stacked' : 'icon';
+  for (const label of tag.shortLabel ? [tag.label, tag.shortLabel] : [tag.label]) {
+    const labelWidth = measureText(label) * fontSize;
+    if (ICON_SIZES.tiny + labelWidth <= width) return { label, isStacked: false };
+    if (lineCount > 1 && labelWidth <= width) return { label, isStacked: true };
+  }
+  return { label: null, isStacked: false };
 }
 
 /**
@@ -71,7 +84,7 @@ export function fitBlockText(
   entry: GridEntry,
   { width, height }: BlockSize,
   { fontSize, lineHeight }: GridMetrics,
-  { tagLabels, times }: { tagLabels: readonly string[]; times: readonly string[] },
+  { tags, times }: { tags: readonly TagLabels[]; times: readonly string[] },
 ): BlockText {
   const paddingX = getPaddingX(width);
   const textWidth = (width - 2 * paddingX) / fontSize;
@@ -79,20 +92,20 @@ export function fitBlockText(
   const room = getRoom(entry);
 
   let spareCount = Math.max(0, lineCount - (room ? 2 : 1));
-  const shownLabels = tagLabels.slice(0, spareCount);
-  spareCount -= shownLabels.length;
+  const shownTags = tags.slice(0, spareCount);
+  spareCount -= shownTags.length;
   const nameLineCount = Math.min(MAX_NAME_LINE_COUNT, 1 + spareCount);
   const nameLines = fitEntryName(entry, { width: textWidth, lineCount: nameLineCount });
   spareCount -= nameLines.length - 1;
 
-  const tagLayouts = shownLabels.map((label) => {
+  const tagLayouts = shownTags.map((tag) => {
     // A tag may run into the right padding, which keeps "Done" on one line in seven columns.
-    const layout = chooseTagLayout(label, width - paddingX - 1, 1 + spareCount, fontSize);
-    if (layout === 'stacked') spareCount -= 1;
+    const layout = chooseTagLayout(tag, width - paddingX - 1, 1 + spareCount, fontSize);
+    if (layout.isStacked) spareCount -= 1;
     return layout;
   });
 
-  const hasRoomIcon = room !== null && tagLabels.length > 0 && shownLabels.length === 0;
+  const hasRoomIcon = room !== null && tags.length > 0 && shownTags.length === 0;
   const roomBox = {
     width: textWidth - (hasRoomIcon ? ICON_SIZES.tiny / fontSize : 0),
     lineCount: spareCount > 0 ? 2 : 1,
@@ -102,7 +115,7 @@ export function fitBlockText(
 
   const time = (spareCount > 0 && times.find((text) => measureText(text) <= textWidth)) || null;
   const headLineCount = nameLines.length + (time ? 1 : 0);
-  const stackedCount = tagLayouts.filter((layout) => layout === 'stacked').length;
+  const stackedCount = tagLayouts.filter(({ isStacked }) => isStacked).length;
   const footLineCount = tagLayouts.length + stackedCount + roomLines.length;
   const blankHeight = height - (headLineCount + footLineCount) * lineHeight;
   const paddingY = Math.min(paddingX + 1, blankHeight / 2);

@@ -15,7 +15,8 @@ import {
 const MIN_LONG_BREAK_MINUTES = 40;
 /** The time that the scale reserves for an entry without a length. */
 const MIN_ENTRY_MINUTES = 30;
-const MAX_OFF_PERIOD_ROW_COUNT = 2;
+/** In row heights. The smallest still holds a block of two lines. */
+const OFF_PERIOD_WEIGHTS = { min: 0.72, max: 2 };
 /** As multiples of the smallest row height. */
 const SCROLLING_ROW_SCALE = 1.7;
 const MAX_FITTED_ROW_SCALE = 3;
@@ -80,7 +81,11 @@ function planGapRows(gap: MinuteRange, entries: readonly MinuteRange[]): RowPlan
   const covered = getCoveringRange(gapEntries);
   const startMinute = Math.max(gap.startMinute, covered.startMinute);
   const endMinute = Math.min(gap.endMinute, covered.endMinute);
-  const weight = clamp((endMinute - startMinute) / MINUTES_PER_HOUR, 1, MAX_OFF_PERIOD_ROW_COUNT);
+  const weight = clamp(
+    (endMinute - startMinute) / MINUTES_PER_HOUR,
+    OFF_PERIOD_WEIGHTS.min,
+    OFF_PERIOD_WEIGHTS.max,
+  );
   const row: RowPlan = { startMinute, endMinute, kind: 'offPeriod', periodIndex: null, weight };
   return isLongBreak(gap) ? [{ ...label, endMinute: startMinute }, row] : [row];
 }
@@ -90,7 +95,8 @@ function planPeriodRows(periods: MinuteRange[], entries: readonly MinuteRange[])
   const starts = new Set(periods.map(({ startMinute }) => startMinute));
   const ends = new Set(periods.map(({ endMinute }) => endMinute));
   const otherEntries = entries.filter(
-    ({ startMinute, endMinute }) => !starts.has(startMinute) || !ends.has(endMinute),
+    ({ startMinute, endMinute }) =>
+      !starts.has(startMinute) || !ends.has(endMinute) || startMinute === endMinute,
   );
   return listGaps(periods).flatMap((gap, index): RowPlan[] => {
     const period = periods[index];

@@ -44,6 +44,10 @@ interface Cluster {
   columnBottoms: number[];
 }
 
+/** So many blocks may each be one line of text wide. More of them are legible only if wider. */
+const MAX_SLIM_COLUMN_COUNT = 3;
+const MIN_CROWDED_LINE_COUNT = 1.6;
+
 function placeEntry(entry: GridEntry, scale: VerticalScale, minHeight: number): Placement {
   const start = getStartOffset(scale, entry.startMinute);
   const height = Math.max(minHeight, getEndOffset(scale, entry.endMinute) - start);
@@ -127,8 +131,10 @@ export function layOutDay(
 ): GridBlock[] {
   const placements = entries.map((entry) => placeEntry(entry, scale, minBlockHeight));
   return assignColumns(placements).flatMap((cluster): GridBlock[] => {
-    const width = columnWidth / cluster.columnBottoms.length;
-    return width - BLOCK_GAP >= lineHeight
+    const columnCount = cluster.columnBottoms.length;
+    const width = columnWidth / columnCount;
+    const minLineCount = columnCount <= MAX_SLIM_COLUMN_COUNT ? 1 : MIN_CROWDED_LINE_COUNT;
+    return width - BLOCK_GAP >= minLineCount * lineHeight
       ? createEntryBlocks(cluster, width)
       : createSummaryBlocks(cluster, scale, columnWidth);
   });
