@@ -1,11 +1,11 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
+import { Divider } from 'react-native-paper';
 
 import licencesAsset from '@/assets/licences.tsv';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Divider } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { ScreenScrollView } from '@/components/ui/Screen';

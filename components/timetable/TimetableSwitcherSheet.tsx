@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
+import { Divider } from 'react-native-paper';
 
 import { useSave } from '@/components/schedule/useSave';
-import { Divider } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Sheet } from '@/components/ui/Sheet';

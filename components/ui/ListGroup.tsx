@@ -1,12 +1,7 @@
 import { Children, Fragment, isValidElement, type PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 
 import { Card } from './Card';
-import { createStyles } from './theme';
-
-export function Divider() {
-  return <View style={useStyles().divider} />;
-}
 
 /** A card of rows with a divider between each two. */
 export function ListGroup({ children }: PropsWithChildren) {
@@ -22,7 +17,3 @@ export function ListGroup({ children }: PropsWithChildren) {
     </Card>
   );
 }
-
-const useStyles = createStyles((colors) => ({
-  divider: { height: StyleSheet.hairlineWidth, backgroundColor: colors.border },
-}));

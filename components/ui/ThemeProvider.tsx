@@ -2,8 +2,7 @@ import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } fro
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren } from 'react';
 import {
-  MD3DarkTheme,
-  MD3LightTheme,
+  DefaultTheme as PaperDefaultTheme,
   ThemeProvider as PaperThemeProvider,
 } from 'react-native-paper';
 
@@ -13,12 +12,19 @@ import { ColorSchemeContext } from './theme';
 
 function createLibraryThemes(scheme: ColorScheme) {
   const { accent, background, border, card, text } = PALETTES[scheme];
-  const paper = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const navigation = scheme === 'dark' ? DarkTheme : DefaultTheme;
   return {
     paper: {
-      ...paper,
-      colors: { ...paper.colors, primary: accent, background, surface: card, onSurface: text },
+      ...PaperDefaultTheme,
+      dark: scheme === 'dark',
+      colors: {
+        ...PaperDefaultTheme.colors,
+        outlineVariant: border,
+        primary: accent,
+        background,
+        surface: card,
+        onSurface: text,
+      },
     },
     navigation: {
       ...navigation,
