@@ -21,6 +21,9 @@ export function launchBrowser(): Promise<Browser> {
     executablePath: findChromium(),
     args: [
       '--disable-gpu',
+      // Keeps the map's sandboxed iframe in the page's process. Under Jest, Playwright cannot click
+      // inside an out-of-process frame.
+      '--disable-site-isolation-trials',
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
     ],
   });
