@@ -16,12 +16,13 @@ export type Segment = [Point, Point];
 const MARGIN = 4;
 /** The distances between a pin and its label that are tried, in pixels. */
 const LABEL_GAPS = [6, 26, 54, 90];
-const MARKER_CLEARANCE = 16;
+const MARKER_CLEARANCE = 20;
 /** The extra distance from its pin that a label accepts to avoid a flaw, in pixels. */
 const PENALTY = 30;
 const WALK_FRACTIONS = [0.5, 0.42, 0.58, 0.33, 0.67, 0.25, 0.75];
+const COST_LIMITS = [10, 30, 60, Infinity];
 /** Bounds the backtracking, whose worst case is exponential. */
-const MAX_STEP_COUNT = 600;
+const MAX_STEP_COUNT = 300;
 
 export function centerRect({ x, y }: Point, { width, height }: Size): Rect {
   return { x: x - width / 2, y: y - height / 2, width, height };
@@ -73,6 +74,12 @@ function doesSegmentCrossRect([from, to]: Segment, rect: Rect): boolean {
   return doRectsOverlap(boundingBox, rect) && centerDistance < rectRadius;
 }
 
+/** A position for a label. The cost is its distance from the pin, plus penalties. */
+export interface Candidate {
+  rect: Rect;
+  cost: number;
+}
+
 export interface Surroundings {
   bounds: Rect;
   route: Segment[];
@@ -85,7 +92,7 @@ export function listLabelCandidates(
   pin: Rect,
   size: Size,
   { bounds, route, markers }: Surroundings,
-): Rect[] {
+): Candidate[] {
   const center = getCenter(pin);
   const candidates = LABEL_GAPS.flatMap((gap) => {
     const reachX = (pin.width + size.width) / 2 + gap;
@@ -114,7 +121,7 @@ export function listLabelCandidates(
       return { rect, cost: gap + (coversRoute ? PENALTY : 0) + (isAmbiguous ? PENALTY : 0) };
     });
   });
-  return candidates.sort((first, second) => first.cost - second.cost).map(({ rect }) => rect);
+  return candidates.sort((first, second) => first.cost - second.cost);
 }
 
 /** Positions on `segment`, from its middle outwards, and then beside it. */
@@ -140,10 +147,24 @@ export function listWalkCandidates([from, to]: Segment, size: Size, bounds: Rect
 }
 
 /**
- * Chooses one rectangle from each list so that none overlaps another or an obstacle, preferring
- * the earlier ones of each list. Returns null when it finds no such choice.
+ * Chooses one candidate from each list so that none overlaps another or an obstacle, and the worst
+ * cost is low. Returns null when it finds no such choice.
  */
-export function placeLabels(candidateLists: Rect[][], obstacles: Rect[]): Rect[] | null {
+export function placeLabels(candidateLists: Candidate[][], obstacles: Rect[]): Rect[] | null {
+  for (const costLimit of COST_LIMITS) {
+    const rectLists = candidateLists.map((candidates) =>
+      excludeOverlaps(
+        candidates.filter(({ cost }) => cost <= costLimit).map(({ rect }) => rect),
+        obstacles,
+      ),
+    );
+    const rects = chooseDisjointRects(rectLists);
+    if (rects) return rects;
+  }
+  return null;
+}
+
+function chooseDisjointRects(rectLists: Rect[][]): Rect[] | null {
   let stepCount = 0;
 
   function search(remainingLists: Rect[][]): Rect[] | null {
@@ -158,7 +179,7 @@ export function placeLabels(candidateLists: Rect[][], obstacles: Rect[]): Rect[]
     return null;
   }
 
-  return search(candidateLists.map((list) => excludeOverlaps(list, obstacles)));
+  return search(rectLists);
 }
 
 export function excludeOverlaps(candidates: Rect[], obstacles: Rect[]): Rect[] {

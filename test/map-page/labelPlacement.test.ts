@@ -44,18 +44,18 @@ test('a label keeps away from another pin', () => {
   expect(label).toEqual({ x: 120, y: 272, ...LABEL_SIZE });
 });
 
-test('a label gives up its best position when another has no alternative', () => {
-  const contested = { x: 0, y: 0, ...LABEL_SIZE };
-  const alternative = { x: 0, y: 100, ...LABEL_SIZE };
-  expect(placeLabels([[contested, alternative], [contested]], [])).toEqual([
-    alternative,
-    contested,
-  ]);
-});
+describe('competing labels', () => {
+  const createCandidate = (y, cost) => ({ rect: { x: 0, y, ...LABEL_SIZE }, cost });
 
-test('labels that cannot all fit give null', () => {
-  const contested = { x: 0, y: 0, ...LABEL_SIZE };
-  expect(placeLabels([[contested], [contested]], [])).toBeNull();
+  test('a label gives up its first choice to keep another near its pin', () => {
+    const first = [createCandidate(0, 6), createCandidate(100, 6)];
+    const second = [createCandidate(0, 6), createCandidate(200, 90)];
+    expect(placeLabels([first, second], []).map(({ y }) => y)).toEqual([100, 0]);
+  });
+
+  test('labels that cannot all fit give null', () => {
+    expect(placeLabels([[createCandidate(0, 6)], [createCandidate(0, 6)]], [])).toBeNull();
+  });
 });
 
 test('a walk chip prefers the middle of its leg', () => {
