@@ -16,7 +16,7 @@ export function BlockTag({ icon, label, isStacked, color, metrics }: BlockTagPro
   return (
     <View style={!isStacked && styles.inline}>
       <View style={[styles.icon, { height: metrics.lineHeight }]}>
-        <Icon icon={icon} size="tiny" color={color} />
+        <Icon icon={icon} size={metrics.iconSize} color={color} />
       </View>
       {label !== null && <GridText lines={[label]} metrics={metrics} style={{ color }} />}
     </View>
@@ -24,7 +24,7 @@ export function BlockTag({ icon, label, isStacked, color, metrics }: BlockTagPro
 }
 
 const styles = StyleSheet.create({
-  inline: { flexDirection: 'row', gap: 1.5 },
+  inline: { flexDirection: 'row', gap: 1 },
   // The glyph has a margin of its own, which would indent it against the text.
   icon: { justifyContent: 'center', marginLeft: -1 },
 });

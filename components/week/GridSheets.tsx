@@ -1,5 +1,6 @@
 import { type PropsWithChildren, useMemo, useState } from 'react';
 
+import { PhoneEventSheet } from '@/components/calendar/PhoneEventSheet';
 import { OccurrenceActionsSheet } from '@/components/changes/OccurrenceActionsSheet';
 import { openItemEditor } from '@/components/item/itemLinks';
 import { openCourseDetail } from '@/components/schedule/occurrenceLinks';
@@ -54,6 +55,7 @@ export function GridSheets({ children }: PropsWithChildren) {
       {sheet?.kind === 'classActions' && (
         <OccurrenceActionsSheet occurrence={sheet.occurrence} onClose={closeSheet} />
       )}
+      {sheet?.kind === 'phoneEvent' && <PhoneEventSheet item={sheet.item} onClose={closeSheet} />}
     </GridActionsContext>
   );
 }

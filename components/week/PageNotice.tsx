@@ -75,7 +75,9 @@ export function PageNotice({
     <Notice
       icon={isBeforeTerm ? CalendarRange : CalendarCheck}
       title={
-        isBeforeTerm ? `Term starts ${formatDate(term.start)}` : `Term ends ${formatDate(term.end)}`
+        isBeforeTerm
+          ? `Term starts ${formatDate(term.start)}`
+          : `Last day of term: ${formatDate(term.end)}`
       }
       action="Go to week 1"
       onPress={() => onShowWeek(1)}

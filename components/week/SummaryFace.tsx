@@ -4,7 +4,7 @@ import { createStyles, useColors } from '@/components/ui/theme';
 import { type BlockSize, fitEntryName } from '@/domains/schedule/grid/blockText';
 import { type GridEntry, isClass } from '@/domains/schedule/grid/entries';
 import type { GridMetrics } from '@/domains/schedule/grid/metrics';
-import { measureText } from '@/domains/schedule/grid/textWidth';
+
 import { RADII, SPACING } from '@/tokens/layout';
 
 import { GridText } from './GridText';
@@ -12,6 +12,8 @@ import { GridText } from './GridText';
 const MAX_STRIPE_COUNT = 6;
 const STRIPE_HEIGHT = 4;
 const PADDING = 3;
+/** The width of "+10 more", in ems. */
+const MORE_LABEL_WIDTH = 4.7;
 
 interface SummaryFaceProps {
   entries: GridEntry[];
@@ -26,8 +28,7 @@ export function SummaryFace({ entries, size, metrics }: SummaryFaceProps) {
   const width = (size.width - 2 * PADDING) / metrics.fontSize;
   const lineCount = Math.floor((size.height - STRIPE_HEIGHT - 3 * PADDING) / metrics.lineHeight);
   const named = entries.at(-1);
-  const count = `+${entries.length - 1}`;
-  const more = measureText(`${count} more`) <= width ? `${count} more` : count;
+  const more = `+${entries.length - 1}${width >= MORE_LABEL_WIDTH ? ' more' : ''}`;
 
   return (
     <View style={styles.face}>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_EYEBROW_FONT_SCALE } from '@/components/ui/Headers';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { createStyles } from '@/components/ui/theme';
 import { useToday } from '@/core/clock';
 import { isInRange, type IsoDate } from '@/core/dates';
 import { useFormatter } from '@/core/locale';
@@ -25,6 +26,7 @@ interface WeekFooterProps {
 
 /** Paging within reach of the thumb. It has a row of its own, so it never covers a block. */
 export function WeekFooter({ page, onTurnPage, onShowDate }: WeekFooterProps) {
+  const styles = useStyles();
   const today = useToday();
   const { formatDateRange } = useFormatter();
   const hiddenEntries = listHiddenEntries(useSchedule(), page, useItemSegments(page.range));
@@ -62,8 +64,13 @@ export function WeekFooter({ page, onTurnPage, onShowDate }: WeekFooterProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', paddingHorizontal: SPACING.xs },
+const useStyles = createStyles((colors) => ({
+  footer: {
+    flexDirection: 'row',
+    paddingHorizontal: SPACING.xs,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
+  },
   middle: {
     flex: 1,
     flexDirection: 'row',
@@ -71,4 +78,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
   },
-});
+}));

@@ -23,7 +23,7 @@ import { CANVAS_MARGIN, GridCanvas } from './GridCanvas';
 import { PageNotice } from './PageNotice';
 import { type SharedScroll, useSharedScroll } from './useSharedScroll';
 
-const BOTTOM_MARGIN = SPACING.xxs;
+const BOTTOM_MARGIN = SPACING.xs;
 
 const DayGrid = memo(function DayGrid({ layout, today }: { layout: GridLayout; today: IsoDate }) {
   return (

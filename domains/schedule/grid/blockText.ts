@@ -3,7 +3,7 @@ import { ICON_SIZES, SPACING } from '@/tokens/layout';
 import { isTakingPlace } from '../occurrences';
 import { type GridEntry, isClass } from './entries';
 import { type GridMetrics, ROUNDING_TOLERANCE } from './metrics';
-import { fitName, fitRoom, fitTitle, type TextBox } from './textFit';
+import { ELLIPSIS, fitName, fitRoom, fitTitle, type TextBox } from './textFit';
 import { measureText } from './textWidth';
 
 /** A narrower block turns its text on its side. */
@@ -13,6 +13,7 @@ export const ROOMY_WIDTH = 84;
 const MEDIUM_WIDTH = 60;
 const MIN_PADDING_Y = SPACING.xxs;
 const MAX_NAME_LINE_COUNT = 6;
+const SIDEWAYS_ROOM_SHARE = 0.4;
 const SIDEWAYS_SEPARATOR = ' · ';
 
 export interface BlockSize {
@@ -56,6 +57,10 @@ function getRoom(entry: GridEntry): string | null {
   return isClass(entry) && isTakingPlace(entry) ? entry.classroom : null;
 }
 
+function isRoomLegible(room: string | null, width: number): boolean {
+  return room !== null && !fitRoom(room, { width, lineCount: 1 }).join('').endsWith(ELLIPSIS);
+}
+
 function getPaddingX(width: number): number {
   if (width >= ROOMY_WIDTH) return 7;
   return width >= MEDIUM_WIDTH ? 4 : 3;
@@ -66,11 +71,11 @@ function chooseTagLayout(
   tag: TagLabels,
   width: number,
   lineCount: number,
-  fontSize: number,
+  { fontSize, iconSize }: GridMetrics,
 ): TagLayout {
   for (const label of tag.shortLabel ? [tag.label, tag.shortLabel] : [tag.label]) {
     const labelWidth = measureText(label) * fontSize;
-    if (ICON_SIZES.tiny + labelWidth <= width) return { label, isStacked: false };
+    if (ICON_SIZES[iconSize] + labelWidth <= width) return { label, isStacked: false };
     if (lineCount > 1 && labelWidth <= width) return { label, isStacked: true };
   }
   return { label: null, isStacked: false };
@@ -83,11 +88,13 @@ function chooseTagLayout(
 export function fitBlockText(
   entry: GridEntry,
   { width, height }: BlockSize,
-  { fontSize, lineHeight }: GridMetrics,
+  metrics: GridMetrics,
   { tags, times }: { tags: readonly TagLabels[]; times: readonly string[] },
 ): BlockText {
+  const { fontSize, lineHeight, iconSize } = metrics;
   const paddingX = getPaddingX(width);
-  const textWidth = (width - 2 * paddingX) / fontSize;
+  // Text may take half of the right padding before it is abbreviated.
+  const textWidth = (width - 1.5 * paddingX) / fontSize;
   const lineCount = Math.floor((height - 2 * MIN_PADDING_Y) / lineHeight + ROUNDING_TOLERANCE);
   const room = getRoom(entry);
 
@@ -99,15 +106,17 @@ export function fitBlockText(
   spareCount -= nameLines.length - 1;
 
   const tagLayouts = shownTags.map((tag) => {
-    // A tag may run into the right padding, which keeps "Done" on one line in seven columns.
-    const layout = chooseTagLayout(tag, width - paddingX - 1, 1 + spareCount, fontSize);
+    // A tag may take all of the right padding, which keeps "Done" on one line in seven columns.
+    const layout = chooseTagLayout(tag, width - paddingX, 1 + spareCount, metrics);
     if (layout.isStacked) spareCount -= 1;
     return layout;
   });
 
-  const hasRoomIcon = room !== null && tags.length > 0 && shownTags.length === 0;
+  const widthBesideIcon = textWidth - ICON_SIZES[iconSize] / fontSize;
+  const hasRoomIcon =
+    tags.length > 0 && shownTags.length === 0 && isRoomLegible(room, widthBesideIcon);
   const roomBox = {
-    width: textWidth - (hasRoomIcon ? ICON_SIZES.tiny / fontSize : 0),
+    width: hasRoomIcon ? widthBesideIcon : textWidth,
     lineCount: spareCount > 0 ? 2 : 1,
   };
   const roomLines = room ? fitRoom(room, roomBox) : [];
@@ -144,9 +153,10 @@ export function fitSidewaysText(
   if (!room) return fitEntryName(entry, { ...box, lineCount });
   if (lineCount > 1) return [...fitEntryName(entry, box), ...fitRoom(room, box)];
 
-  const suffix = SIDEWAYS_SEPARATOR + fitRoom(room, { ...box, width: box.width / 2.5 }).join('');
+  const suffix =
+    SIDEWAYS_SEPARATOR + fitRoom(room, { ...box, width: box.width * SIDEWAYS_ROOM_SHARE }).join('');
   const nameWidth = box.width - measureText(suffix);
   // With less than a few letters for the name, the room is left to the list that a tap opens.
-  if (nameWidth < 2 || suffix.endsWith('…')) return fitEntryName(entry, box);
+  if (nameWidth < 2 || suffix.endsWith(ELLIPSIS)) return fitEntryName(entry, box);
   return [fitEntryName(entry, { ...box, width: nameWidth }).join('') + suffix];
 }

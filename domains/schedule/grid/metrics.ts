@@ -1,4 +1,4 @@
-import { SPACING } from '@/tokens/layout';
+import { ICON_SIZES, SPACING } from '@/tokens/layout';
 import { TEXT_STYLES } from '@/tokens/typography';
 
 /** The space between neighbouring blocks. */
@@ -29,6 +29,7 @@ export interface GridMetrics {
   /** The size of block text, with the phone's font scale applied. */
   fontSize: number;
   lineHeight: number;
+  iconSize: keyof typeof ICON_SIZES;
   minBlockHeight: number;
   minRowHeight: number;
   breakLabelHeight: number;
@@ -44,6 +45,7 @@ export function computeGridMetrics(
   const columnWidth = (width - axisWidth - END_MARGIN) / dayCount;
   const preferredScale = fontScale * (columnWidth >= WIDE_COLUMN_WIDTH ? WIDE_TEXT_SCALE : 1);
   const textScale = Math.min(preferredScale, Math.max(1, columnWidth / MIN_UNSCALED_COLUMN_WIDTH));
+  const fontSize = TEXT_STYLES.micro.fontSize * textScale;
   const lineHeight = Math.round(BLOCK_LINE_HEIGHT * textScale);
   const blockChrome = BLOCK_GAP + 2 * SPACING.xxs;
 
@@ -51,8 +53,9 @@ export function computeGridMetrics(
     axisWidth,
     columnWidth,
     axisFontScale,
-    fontSize: TEXT_STYLES.micro.fontSize * textScale,
+    fontSize,
     lineHeight,
+    iconSize: fontSize >= ICON_SIZES.small ? 'small' : 'tiny',
     minBlockHeight: 2 * lineHeight + blockChrome,
     minRowHeight: 3 * Math.max(lineHeight, BLOCK_LINE_HEIGHT * axisFontScale) + blockChrome,
     breakLabelHeight: Math.round(BREAK_LABEL_HEIGHT * axisFontScale),

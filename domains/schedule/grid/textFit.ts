@@ -13,7 +13,7 @@ export interface TextBox {
   lineCount: number;
 }
 
-const ELLIPSIS = '…';
+export const ELLIPSIS = '…';
 const MAX_INITIALS_LINE_COUNT = 2;
 const CJK = '\\u2e80-\\u9fff\\uac00-\\ud7af\\uff00-\\uffef';
 /** A line may end after a space, a hyphen, a slash or any CJK character. */
@@ -66,13 +66,27 @@ function truncateText(text: string, { width, lineCount }: TextBox): string[] {
   });
 }
 
+/** Replaces each word by its shortest stem. */
+function shortenAllWords(text: string): string {
+  return listMajorWords(text)
+    .map((word) => {
+      const [stem] = listWordStems(word);
+      return stem ? `${stem}.` : word;
+    })
+    .join(' ');
+}
+
 /** Replaces each word that is wider than `width` by its longest stem that fits, or its shortest. */
-function shortenWords(text: string, width: number): string {
+function shortenWideWords(text: string, width: number): string {
   return listMajorWords(text)
     .map((word) => {
       if (measureText(word) <= width) return word;
-      const stems = listWordStems(word).map((stem) => `${stem}.`);
-      return stems.filter((stem) => measureText(stem) <= width).at(-1) ?? stems[0] ?? word;
+      const stems = listWordStems(word);
+      const dottedStem = stems
+        .map((stem) => `${stem}.`)
+        .filter((stem) => measureText(stem) <= width)
+        .at(-1);
+      return dottedStem ?? stems[0] ?? word;
     })
     .join(' ');
 }
@@ -89,16 +103,16 @@ export function fitName(name: string, ownAbbreviation: string | null, box: TextB
   return (
     wrapIfFitting(name, box) ??
     wrapIfFitting(ownAbbreviation, box) ??
-    wrapIfFitting(shortenWords(name, box.width), box) ??
-    wrapIfFitting(shortenWords(name, 0), box) ??
+    wrapIfFitting(shortenWideWords(name, box.width), box) ??
+    wrapIfFitting(shortenAllWords(name), box) ??
     fitAbbreviation(name, box) ??
-    truncateText(ownAbbreviation ?? shortenWords(name, box.width), box)
+    truncateText(ownAbbreviation ?? shortenWideWords(name, box.width), box)
   );
 }
 
 /** As `fitName`, for free text, whose initials would mean nothing. */
 export function fitTitle(title: string, box: TextBox): string[] {
-  return wrapIfFitting(title, box) ?? truncateText(shortenWords(title, box.width), box);
+  return wrapIfFitting(title, box) ?? truncateText(shortenWideWords(title, box.width), box);
 }
 
 /** The fullest form of a room that fits. Its number is the last part to go. */
@@ -107,7 +121,7 @@ export function fitRoom(room: string, box: TextBox): string[] {
   return (
     wrapIfFitting(room, oneLine) ??
     wrapIfFitting(room.replace(GENERIC_ROOM_WORD, ''), box) ??
-    wrapIfFitting(shortenWords(room, 0), oneLine) ??
+    wrapIfFitting(shortenAllWords(room), oneLine) ??
     wrapIfFitting(room.match(ROOM_NUMBER)?.at(-1), oneLine) ??
     wrapIfFitting(listMajorWords(room)[0], oneLine) ??
     truncateText(room, oneLine)
