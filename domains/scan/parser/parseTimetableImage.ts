@@ -8,6 +8,10 @@ import { formatTime, getPeriodSpan, listPeriods, numberPeriods } from './session
 import type { ScanDraft, ScanInput, ScanResult } from './types';
 import { findHeaderCandidates } from './weekdays/weekdayHeaders';
 
+function isPlaced({ startPeriod, start, end }: ScanDraft): boolean {
+  return startPeriod !== null || (start !== null && end !== null && start < end);
+}
+
 function createResult(picture: Picture, { sheet, axis, cells, sessions }: Table): ScanResult {
   const periodNumbers = numberPeriods(axis, cells, sessions);
   const drafts = sortBy(sessions, ({ cell }) => cell.band.header.weekday).map(
@@ -26,7 +30,9 @@ function createResult(picture: Picture, { sheet, axis, cells, sessions }: Table)
       box: picture.convertToPageBox(convertToBox(session.cell, sheet.orientation)),
     }),
   );
-  return { kind: 'table', drafts, periods: listPeriods(periodNumbers) };
+  const placedDrafts = drafts.filter(isPlaced);
+  if (placedDrafts.length === 0) return { kind: 'noTable' };
+  return { kind: 'table', drafts: placedDrafts, periods: listPeriods(periodNumbers) };
 }
 
 /**

@@ -26,7 +26,10 @@ export interface ScannedWeeks {
   parity: 'odd' | 'even' | null;
 }
 
-/** One session read from the picture. A field that the picture does not give is null. */
+/**
+ * One session read from the picture. A field that the picture does not give is null, but every
+ * draft has its periods, or both of its times, or both.
+ */
 export interface ScanDraft {
   /** Unique within one result. */
   id: string;

@@ -6,7 +6,7 @@ import { join } from 'node:path';
 
 import type { Page } from 'playwright-core';
 
-import { formatMinutes } from '@/domains/scan/parser/clockTimes';
+import { toClockTime } from '@/core/dates';
 
 import { launchBrowser } from '../../preview/browser';
 import { createBlockLayout, createTableLayout, type Layout } from './layouts';
@@ -35,8 +35,8 @@ function listExpectedSessions({ plan, printsNumbers, printsTimes }: Layout) {
     weekday,
     startPeriod: printsNumbers ? slotIndex + 1 : null,
     periodCount: printsNumbers ? slotCount : null,
-    start: printsTimes ? formatMinutes(plan.slots[slotIndex]?.start ?? 0) : null,
-    end: printsTimes ? formatMinutes(plan.slots[slotIndex + slotCount - 1]?.end ?? 0) : null,
+    start: printsTimes ? toClockTime(plan.slots[slotIndex]?.start ?? 0) : null,
+    end: printsTimes ? toClockTime(plan.slots[slotIndex + slotCount - 1]?.end ?? 0) : null,
   }));
 }
 

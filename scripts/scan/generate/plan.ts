@@ -1,4 +1,4 @@
-import { formatMinutes } from '@/domains/scan/parser/clockTimes';
+import { toClockTime } from '@/core/dates';
 
 import { LANGUAGES, type Language } from './languages';
 import type { Random } from './random';
@@ -56,13 +56,13 @@ function planDays(random: Random, locale: string): Plan['days'] {
 
 function planTimeFormat(random: Random, locale: string): Plan['formatTime'] {
   const formatTwelveHour = (minutes: number) =>
-    `${Math.floor(minutes / 60) % 12 || 12}${formatMinutes(minutes).slice(2)}`;
+    `${Math.floor(minutes / 60) % 12 || 12}${toClockTime(minutes).slice(2)}`;
   const formatWith = (separator: string) => (minutes: number) =>
-    formatMinutes(minutes).replace(':', separator);
+    toClockTime(minutes).replace(':', separator);
   if (locale !== 'en')
     return formatWith(random.pickOne([':', { de: '.', fr: 'h' }[locale] ?? ':']));
   return random.pickOne([
-    formatMinutes,
+    toClockTime,
     formatTwelveHour,
     (minutes) => `${formatTwelveHour(minutes)} ${minutes < 720 ? 'AM' : 'PM'}`,
     (minutes) => formatTwelveHour(minutes).replace(':', '.'),

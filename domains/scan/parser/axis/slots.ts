@@ -6,6 +6,10 @@ const EDGE_TOLERANCE = 2.5;
 /** The vote loses this share per pitch of offset, so that half-hour rulings lose a tie. */
 const OFFSET_PENALTY = 0.6;
 const MIN_RULED_SHARE = 0.7;
+/** How far a row may lie from being centered on its label, in pitches. Labels often sit at the top. */
+const MAX_SLOT_SHIFT_BEFORE = 0.15;
+const MAX_SLOT_SHIFT_AFTER = 0.4;
+const MAX_GAP_PITCHES = 1.2;
 
 /** One row of the time axis. Times are minutes since midnight. */
 export interface Slot {
@@ -63,6 +67,12 @@ export function findEdgeOffset(
   return findBest([0, ...samplePositions(range, Infinity)], getScore) ?? 0;
 }
 
+/** Whether the edge at `position` is a stroke of a short label, such as a "1". */
+function isStrokeOf(label: Span, position: number, pitch: number): boolean {
+  const margin = Math.min(position - label.start, label.end - position);
+  return getLength(label) < pitch / 2 && margin > EDGE_TOLERANCE;
+}
+
 /** Gives each label the span of its row: between its rulings, or else between its neighbors. */
 export function findSlotSpans(labels: readonly Span[], edges: AxisEdges): Span[] {
   const pitch = getPitch(labels);
@@ -71,15 +81,10 @@ export function findSlotSpans(labels: readonly Span[], edges: AxisEdges): Span[]
   const offset = findEdgeOffset(
     centers.map((center) => center - pitch / 2),
     edges.body,
-    { start: -0.15 * pitch, end: 0.4 * pitch },
+    { start: -MAX_SLOT_SHIFT_BEFORE * pitch, end: MAX_SLOT_SHIFT_AFTER * pitch },
   );
   const rulings = (hasRulings ? edges.gutter.map(getCenter) : []).filter(
-    (ruling) =>
-      !labels.some(
-        (label) =>
-          Math.abs(ruling - getCenter(label)) < getLength(label) / 2 - 2 &&
-          getLength(label) < pitch / 2,
-      ),
+    (ruling) => !labels.some((label) => isStrokeOf(label, ruling, pitch)),
   );
   return centers.map((center, index) => {
     const [previous, next] = [centers[index - 1], centers[index + 1]];
@@ -90,7 +95,7 @@ export function findSlotSpans(labels: readonly Span[], edges: AxisEdges): Span[]
     const rulingAfter = rulings.find((r) => r > center && r < (next ?? center + reach));
     // A gap much wider than the pitch holds a break row, which belongs to neither label.
     const getHalfGap = (neighbor = Infinity) =>
-      Math.min(Math.abs(neighbor - center), pitch * 1.2) / 2;
+      Math.min(Math.abs(neighbor - center), pitch * MAX_GAP_PITCHES) / 2;
     return {
       start: rulingBefore ?? center - getHalfGap(previous) + offset,
       end: rulingAfter ?? center + getHalfGap(next) + offset,

@@ -1,4 +1,9 @@
-import { findClockTimes, getDialDistance, resolveClockTimes, type ClockTime } from '../clockTimes';
+import {
+  findClockTimes,
+  getDialDistance,
+  resolveClockTimes,
+  type PrintedTime,
+} from '../clockTimes';
 import {
   findBest,
   findBestChain,
@@ -28,7 +33,7 @@ export interface TimeLabel extends Region {
   end: number | null;
 }
 
-type TimeToken = ClockTime & Region;
+type TimeToken = PrintedTime & Region;
 
 /** Rejoins a time that wrapped in a narrow header, as "15:00-17:0" above "0". */
 function joinWrappedTimes(lines: readonly Line[]): Line[] {

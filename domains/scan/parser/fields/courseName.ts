@@ -121,7 +121,7 @@ function rateContinuation(
   if (hasRoomNumber(head) || !hasSameStyle(previous, next, context)) return 'none';
   if (/^[a-zà-ÿ]/.test(head)) return 'certain';
   const isAbbreviation =
-    /^[A-Z]{2,4}$/.test(name) || (/^[A-Z-]{2,5}$/.test(head) && /[a-z]/.test(name));
+    /^[A-Z]{2,4}$/.test(name) || (/^[A-Z-]{2,}$/.test(head) && /[a-z]/.test(name));
   if (isAbbreviation && !isNameWord && !isNumeral) return 'none';
   if (FULL_NAME.test(head) && !hasSubjectEnding(head)) return 'unlikely';
   if (isWrapped(previous, next, context))

@@ -11,7 +11,7 @@ import { extractWeeks } from './weeks';
 const FIELD_SEPARATOR = / ?[|•·◇◆;] ?|(?=@)/;
 const PERIOD_HINT = /[([]?第?\d{1,2}(?:[-,~]\d{1,2})*[节節][)\]]?/;
 /** "Physics (JS) A101", "Physics, Room 4" and "Physics A101". */
-const INSTRUCTOR_AND_ROOM = /^(.{2,}?) ?\(([A-Z][A-Z ,./]{1,16})\) ?([A-Za-z]{0,4}-? ?\d*\w?)$/;
+const INSTRUCTOR_AND_ROOM = /^(.{2,}?) ?\(([A-Z][A-Z ,./]{1,16})\) ?(\S{1,8})$/;
 const TRAILING_ROOM =
   /^(.*[^\s,(-])[ ,(-]+((?:Room|Rm\.?|Raum|Salle|Aula|Sala) ?\S{1,8}?|[A-Z]-?\d{3}[A-Za-z]?)\)?$/;
 const TRAILING_PERSON = /^(.*[^\s,(-])[ ,(-]+((?:Dr|Prof|Mr|Mrs|Ms)(?:\. ?| )[^()]+)\)?$/;

@@ -1,17 +1,22 @@
-import { ALPHABET_RANGES, foldText, getSimilarity, removeAccents } from '../text';
+import { foldText, getSimilarity, removeAccents } from '../text';
 
-function matchWords(words: string): RegExp {
-  return new RegExp(`(?:^|[^${ALPHABET_RANGES}])(?:${words})(?![${ALPHABET_RANGES}])`, 'i');
-}
-
-const BREAK =
-  /^(?:(?:lunch|tea|short|long|coffee|morning|afternoon|prayer|nutrition)?(?:break|recess|interval)|lunch|free|noclass(?:es)?|holiday|off|(?:mittags|hof|grosse|kleine)?pause|mittag(?:essen)?|frei|(?:pause)?dejeuner|repas|recre(?:ation|o|io)?|almuerzo|almoco|comida|descanso|receso|libre|intervall?o|pranzo|pausa|pauze|przerwa|istirahat|rehat|oglearasi|午休|午餐|午饭|中午|休息|晚餐|晚饭|大?课间操?|昼休み?|昼食|給食|休憩|점심|점심시간|중식)(?:time|hour|period)?$/;
-const FUZZY_BREAKS = ['break', 'lunch', 'lunchbreak', 'recess'];
+const BREAK_WORDS = [
+  '(?:lunch|tea|short|long|coffee|morning|afternoon|prayer)?(?:break|recess|interval)',
+  'lunch|free|noclass(?:es)?|holiday|off',
+  '(?:mittags|hof|grosse|kleine)?pause|mittag(?:essen)?|frei',
+  '(?:pause)?dejeuner|repas|recre(?:ation|o|io)?|almuerzo|almoco|comida|descanso|receso|libre',
+  'intervall?o|pranzo|pausa|pauze|przerwa|istirahat|rehat',
+  '午休|午餐|午饭|中午|休息|晚餐|晚饭|大?课间操?|昼休み?|昼食|給食|休憩|점심|점심시간|중식',
+].join('|');
+const BREAK = new RegExp(`^(?:${BREAK_WORDS})(?:time|hour|period)?$`);
+/** These are often printed vertically, so letters get lost and words change order. */
+const VERTICAL_BREAKS = ['break', 'lunch', 'lunchbreak', 'breaklunch', 'recess'];
+const MIN_BREAK_SIMILARITY = 0.8;
 
 /** Words for the kind of a session, or for its status, which are not part of the course's name. */
 const QUALIFIER_WORDS =
   'lectures?|lec|lect|tutorials?|tut|practicals?|pra|prac|theory|lab|laboratory|seminar|sem|workshop|recitation|discussion|section|sec|group|grp|batch|online|in ?person|cancell?ed|changed|' +
-  'vorlesung|vl|ubung|tutorium|praktikum|gruppe|cours|cm|td|tp|groupe|teoria|practicas?|pratica|laboratorio|grupo|' +
+  'vorlesung|vl|ubung|tutorium|praktikum|gruppe|cours|cm|td|tp|groupe|teoria|practicas?|pratica|laborator(?:io)?|magistral|taller|grupo|lezione|esercitazione|' +
   'wyk|wyklad|cw|cwiczenia|lek|cl|hoorcollege|werkcollege|必修|选修|選修|限选|理论|讲课|考试|考查';
 const QUALIFIER = new RegExp(
   `^(?:${QUALIFIER_WORDS})\\.?[ :-]*(?:[a-z]?\\d+[a-z]?|[a-z])? ?(?:\\(.*)?$`,
@@ -22,8 +27,13 @@ const TRAILING_QUALIFIER = new RegExp(
   'i',
 );
 
-const ROOM_WORDS = matchWords(
-  'room|rm|classroom|hall|building|bldg|bud|auditorium|theatre|venue|location|campus|raum|horsaal|hs|salle|amphi|aula|sala|salon|lokaal|zaal|ruang|phong',
+const ROOM_WORDS =
+  'room|rm|classroom|bldg|bud|venue|location|raum|horsaal|hs|salle|amphi|aula|sala|salon|lokaal|zaal|ruang|phong';
+const BUILDING_WORDS = 'hall|building|auditorium';
+/** "Room B", "Raum12", "Lab 3" or "Science Hall 12", but not "Building Design". */
+const NAMED_ROOM = new RegExp(
+  `(?:^|[^a-z])(?:(?:${ROOM_WORDS})(?![a-z])|(?:${BUILDING_WORDS})(?! ?[a-z]{2})|lab[ -]?[a-z]?-?\\d)`,
+  'i',
 );
 const CJK_ROOM =
   /[楼樓馆館棟栋]|教室|[实實][验驗]室|机房|操场|[田球]径?场|地点|校区|강의실|[관동] ?[A-Z]?\d|\d호|(?:^.{0,3}|\d)室$/;
@@ -49,10 +59,9 @@ const CONNECTOR_END =
 
 export function isBreak(text: string): boolean {
   const letters = foldText(text).replace(/\d/g, '');
-  const isStackedWord =
-    letters.length >= 4 && FUZZY_BREAKS.some((word) => getSimilarity(word, letters) >= 0.8);
   return (
-    BREAK.test(letters) || isStackedWord || BREAK.test(letters.replace(/^(break.?)(lunch)$/, '$2'))
+    BREAK.test(letters) ||
+    VERTICAL_BREAKS.some((word) => getSimilarity(word, letters) >= MIN_BREAK_SIMILARITY)
   );
 }
 
@@ -69,10 +78,12 @@ export function isCourseCode(text: string): boolean {
 }
 
 export function isRoom(text: string): boolean {
-  const hasRoomWord =
-    ROOM_WORDS.test(removeAccents(text)) ||
-    /^(?:room|raum|salle|aula|sala)\d|lab[ -]?[a-z]?-?\d/i.test(text);
-  return text.startsWith('@') || hasRoomWord || CJK_ROOM.test(text) || ROOM_CODE.test(text);
+  return (
+    text.startsWith('@') ||
+    NAMED_ROOM.test(removeAccents(text)) ||
+    CJK_ROOM.test(text) ||
+    ROOM_CODE.test(text)
+  );
 }
 
 /** As in "Olin 155". A first row such as "Physics 101" is still a name. */

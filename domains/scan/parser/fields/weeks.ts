@@ -12,10 +12,18 @@ const LABELED_LIST = new RegExp(
   'i',
 );
 const BARE_LIST = new RegExp(`^[([]?(${LIST})[)\\]]?$`);
-const ODD =
-  /\(?[单單][周週]\)?|[([][单單][)\]]|[单單]$|奇数週?|홀수 ?주?|\b(?:odd|ungerade|impaires?|impares)\b(?: (?:weeks?|wochen?))?/i;
-const EVEN =
-  /\(?[双雙][周週]\)?|[([][双雙][)\]]|[双雙]$|偶数週?|짝수 ?주?|\b(?:even|gerade|paires?|pares)\b(?: (?:weeks?|wochen?))?/i;
+
+/** A parity word counts before a word for "week", in brackets or as the last word of a row. */
+function matchParity(chineseLetters: string, words: string): RegExp {
+  const chinese = `\\(?[${chineseLetters}][周週]\\)?|[([][${chineseLetters}][)\\]]|(?<=[\\d周週])[${chineseLetters}]$`;
+  return new RegExp(
+    `${chinese}|(?<![a-z])(?:${words})(?: ?(?:${WEEK_WORD}|[週주])|(?=[)\\]]|$))`,
+    'i',
+  );
+}
+
+const ODD = matchParity('单單', 'odd|ungerade|impaires?|impares|奇数|홀수');
+const EVEN = matchParity('双雙', 'even|gerade|paires?|pares|偶数|짝수');
 
 function expandList(list: string, maxWeek: number): number[] | null {
   const weeks = new Set<number>();

@@ -3,6 +3,8 @@ import { getLength, samplePositions, type Span } from '../span';
 import type { Direction, Region, Sheet } from './sheet';
 
 const SAMPLE_COUNT = 24;
+const PROBE_STEP = 4;
+const MAX_FLAT_CONTRAST = 1;
 const MIN_CLEAR_SAMPLE_COUNT = 6;
 /** Keeps the samples off the borders of a lane. */
 const LANE_INSET = 0.08;
@@ -64,8 +66,14 @@ export function findEdges(sheet: Sheet, lane: Span): Edge[] {
     { start: lane.start + inset, end: lane.end - inset },
     SAMPLE_COUNT,
   );
+  // Most rows of a screenshot are flat, which a few samples show.
+  const probes = positions.filter((_, index) => index % PROBE_STEP === 0);
+  const isFlat = (along: number) =>
+    probes.every((across) => sheet.getContrast.along(across, along) <= MAX_FLAT_CONTRAST);
   const strengths = Array.from({ length: sheet.along.end }, (_, along) =>
-    along === 0 || along === sheet.along.end - 1 ? 0 : measureStrength(sheet, positions, along),
+    along === 0 || along === sheet.along.end - 1 || isFlat(along)
+      ? 0
+      : measureStrength(sheet, positions, along),
   );
   const minStrength = MIN_STRENGTH + MIN_NOISE_RATIO * getMedian(strengths);
   const peaks = strengths.flatMap((strength, position) => {

@@ -5,7 +5,7 @@ import type { Bitmap } from '../types';
 
 const SCAN_LINE_SPACING = 10;
 const MIN_EDGE_CONTRAST = 24;
-const MAX_POINT_COUNT = 3000;
+const MAX_POINT_COUNT = 2000;
 /** About 8 degrees. */
 const MAX_SLOPE = 0.14;
 const SLOPE_STEP = 0.005;
@@ -55,9 +55,11 @@ function findEdgePoints({ width, height, data }: Bitmap, isHorizontal: boolean):
 /** Highest when `tilt` projects the points of each ruling onto one position. */
 function measureSharpness(points: readonly EdgePoint[], tilt: Tilt, size: number): number {
   const counts = new Uint16Array(2 * size);
+  const { slope, slopeChangePerPixel } = tilt;
   let sharpness = 0;
   for (const { run, rise } of points) {
-    const index = Math.round(size + rise - run * getSlope(tilt, rise));
+    // `getSlope` and `Math.round` are inlined, because this is the parser's hottest loop.
+    const index = (size + 0.5 + rise - run * (slope + slopeChangePerPixel * rise)) | 0;
     const count = counts[index] ?? 0;
     counts[index] = count + 1;
     sharpness += count;

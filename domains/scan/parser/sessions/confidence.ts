@@ -1,9 +1,20 @@
 import type { TimeAxis } from '../axis/slots';
 import { getShare } from '../collections';
-import { ALPHABET_RANGES, CJK_RANGES, countLetters, foldText, getSimilarity } from '../text';
+import type { Row } from '../fields/rows';
+import {
+  ALPHABET_RANGES,
+  CJK_RANGES,
+  countLetters,
+  estimateWidth,
+  foldText,
+  getSimilarity,
+  hasCjk,
+} from '../text';
 import type { Session } from './sessions';
 
 const BASE_CONFIDENCE = 0.97;
+const FRIDAY = 5;
+const MAX_CJK_ASPECT_RATIO = 1.6;
 const MAX_MISALIGNMENT = 0.6;
 const MAX_SESSION_MINUTES = 5 * 60;
 const MAX_NAME_LENGTH = 60;
@@ -30,6 +41,15 @@ function isMisplaced({ misalignment, hasOwnTimes }: Session): boolean {
   return misalignment > MAX_MISALIGNMENT && !hasOwnTimes;
 }
 
+function hasOneLetter({ name }: Session): boolean {
+  return foldText(name.text).length === 1;
+}
+
+/** CJK characters are square, so a much wider box held more of them than were read. */
+function isTooWide({ text, box }: Row): boolean {
+  return hasCjk(text) && box.width > (estimateWidth(text) / 2) * box.height * MAX_CJK_ASPECT_RATIO;
+}
+
 function countSameNames({ session, sessions }: Evidence): number {
   const name = foldText(session.name.text);
   return sessions.filter((other) => foldText(other.name.text) === name).length;
@@ -37,6 +57,11 @@ function countSameNames({ session, sessions }: Evidence): number {
 
 const DOUBTS: Record<string, Doubt> = {
   inferredWeekday: { factor: 0.85, applies: ({ session }) => session.cell.band.header.isInferred },
+  inferredWeekend: {
+    factor: 0.7,
+    applies: ({ session: { cell } }) =>
+      cell.band.header.isInferred && cell.band.header.weekday > FRIDAY,
+  },
   inferredPeriod: {
     factor: 0.9,
     applies: ({ session }) => session.slots.some((slot) => slot.isInferred),
@@ -73,6 +98,12 @@ const DOUBTS: Record<string, Doubt> = {
       UNUSUAL_CHARACTER.test(name.text) ||
       name.text.length > MAX_NAME_LENGTH ||
       name.text.split('(').length !== name.text.split(')').length,
+  },
+  missingLetters: { factor: 0.55, applies: ({ session }) => session.name.rows.some(isTooWide) },
+  loneLetter: {
+    factor: 0.6,
+    applies: ({ session, sessions }) =>
+      hasOneLetter(session) && getShare(sessions, hasOneLetter) < 0.5,
   },
   uniqueName: { factor: 0.92, applies: (evidence) => countSameNames(evidence) === 1 },
   uniqueShortName: {

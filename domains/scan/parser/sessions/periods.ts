@@ -1,5 +1,7 @@
+import { MINUTES_PER_DAY, toClockTime } from '@/core/dates';
+
 import type { Slot, TimeAxis } from '../axis/slots';
-import { formatMinutes } from '../clockTimes';
+
 import type { Cell } from '../cells/cells';
 import { isBreak } from '../fields/vocabulary';
 import { containsPosition, getCenter } from '../span';
@@ -33,7 +35,9 @@ export function numberPeriods(
 }
 
 export function formatTime(minutes: number | null): string | null {
-  return minutes === null ? null : formatMinutes(minutes);
+  return minutes === null
+    ? null
+    : toClockTime(Math.max(0, Math.min(Math.round(minutes), MINUTES_PER_DAY - 1)));
 }
 
 export function listPeriods(numbers: PeriodNumbers): ScannedPeriod[] {

@@ -38,7 +38,7 @@ function findAxisEnd(sheet: Sheet, alongStart: number, acrossLimit: number): num
     .map((line) => {
       // A label may be fused with the text of the first day.
       const isFused = sheet.orientation === 'daysAsColumns' && !isAxisLabel(line.text);
-      const wordEnd = line.text.search(/ (?=[^\d -]{3})/);
+      const wordEnd = line.text.search(/ (?![\d~-]|[ap]m|to )/i);
       return isFused && wordEnd > 0
         ? orientLine(sliceLine(line, 0, wordEnd), sheet.orientation)
         : line;
@@ -85,9 +85,20 @@ export function findDayBands(sheet: Sheet, headers: readonly DayHeader[]): DayBa
     ),
   );
 
-  // An outer band is either as wide as the others or symmetric around its header.
+  const headerIndent = getMedian(
+    pairs.map(([, header], index) => header.start - (borders[index] ?? 0)),
+  );
+  const headerMargin = getMedian(
+    pairs.map(([header], index) => (borders[index] ?? 0) - header.end),
+  );
+  const hasLeadingHeaders = headerIndent < headerMargin / 2;
+
+  // An outer band is either as wide as the others, or its header is aligned in it like theirs.
   const findStart = (header: Span, end: number) => {
-    const expected = [end - pitch, 2 * getCenter(header) - end];
+    const expected = [
+      end - pitch,
+      hasLeadingHeaders ? header.start - headerIndent : 2 * getCenter(header) - end,
+    ];
     const axisEnd = findAxisEnd(
       sheet,
       headerSpan.end,

@@ -4,16 +4,21 @@ import { hasInk } from '../picture/edges';
 import type { Region, Sheet } from '../picture/sheet';
 import { containsPosition, createSpanAround, getCenter, getLength, getOverlap } from '../span';
 import { countLetters } from '../text';
-import { countDaysBetween, type WeekdayHeader } from './weekdayHeaders';
+import { countWeekdaySteps, type WeekdayHeader } from './weekdayHeaders';
 
 /** A day at the picture's border counts if this share of it is visible. */
 const MIN_VISIBLE_SHARE = 0.8;
+const MIN_PITCH_RATIO = 0.75;
+const MIN_AXIS_LINE_SHARE = 0.6;
+const SATURDAY = 6;
 
 export interface DayHeader extends Region {
   weekday: number;
   /** The name was not recognized; its position follows from the other days. */
   isInferred: boolean;
 }
+
+type PlacedWeekday = Pick<DayHeader, 'weekday' | 'across'>;
 
 function shiftHeader(header: DayHeader, dayCount: number, pitch: number): DayHeader {
   return {
@@ -24,9 +29,23 @@ function shiftHeader(header: DayHeader, dayCount: number, pitch: number): DayHea
   };
 }
 
-function getPitch(first: DayHeader, second: DayHeader): number {
+function getPitch(first: PlacedWeekday, second: PlacedWeekday): number {
   const gap = getCenter(second.across) - getCenter(first.across);
-  return gap / countDaysBetween(first.weekday, second.weekday);
+  return gap / countWeekdaySteps(first.weekday, second.weekday);
+}
+
+/** Drops a first or last one-letter name that leaves no room for the days it skips: 二 read as 一. */
+function dropMisreadHeaders(headers: readonly WeekdayHeader[]): WeekdayHeader[] {
+  const pairs = listAdjacentPairs(headers);
+  const pitch = getMedian(pairs.map((pair) => getPitch(...pair)));
+  const isCramped = (pair: [WeekdayHeader, WeekdayHeader] | undefined) =>
+    pair !== undefined &&
+    countWeekdaySteps(pair[0].weekday, pair[1].weekday) > 1 &&
+    getPitch(...pair) < pitch * MIN_PITCH_RATIO;
+  return headers.filter(({ text }, index) => {
+    const pair = index === 0 ? pairs[0] : index === pairs.length ? pairs.at(-1) : undefined;
+    return countLetters(text) > 1 || !isCramped(pair);
+  });
 }
 
 /** Tells an unrecognized first or last day from the time axis, a notes column or the margin. */
@@ -38,17 +57,17 @@ function isOuterDay(sheet: Sheet, header: DayHeader, pitch: number, nameLength: 
     ({ text, along }) => getOverlap(along, header.along) > 0 && countLetters(text) > nameLength + 1,
   );
   const bodyLines = lines.filter(({ along }) => along.start > header.along.end);
-  const isAxis = getShare(bodyLines, ({ text }) => isAxisLabel(text)) > 0.6;
+  const isAxis = getShare(bodyLines, ({ text }) => isAxisLabel(text)) > MIN_AXIS_LINE_SHARE;
   return !hasOtherTitle && !isAxis && hasInk(sheet, header, 'along');
 }
 
 /** Adds the days whose names recognition missed, as it often does with 一 and 二. */
 export function addMissingHeaders(sheet: Sheet, found: readonly WeekdayHeader[]): DayHeader[] {
-  const recognized = found.map((header) => ({ ...header, isInferred: false }));
+  const recognized = dropMisreadHeaders(found).map((header) => ({ ...header, isInferred: false }));
   const pairs = listAdjacentPairs<DayHeader>(recognized);
   const headers: DayHeader[] = recognized.slice(0, 1);
   for (const [previous, next] of pairs) {
-    for (let step = 1; step < countDaysBetween(previous.weekday, next.weekday); step++) {
+    for (let step = 1; step < countWeekdaySteps(previous.weekday, next.weekday); step++) {
       const header = shiftHeader(previous, step, getPitch(previous, next));
       if (hasInk(sheet, header, 'along')) headers.push(header);
     }
@@ -71,7 +90,7 @@ export function addMissingHeaders(sheet: Sheet, found: readonly WeekdayHeader[])
   for (let first = headers[0]; first; first = headers[0]) {
     const header = shiftHeader(first, -1, pitch);
     // Few weeks start before Monday, so such a day needs more evidence.
-    if (!isNewDay(header) || (header.weekday >= 6 && !hasAxisBefore(header))) break;
+    if (!isNewDay(header) || (header.weekday >= SATURDAY && !hasAxisBefore(header))) break;
     headers.unshift(header);
   }
   for (let last = headers.at(-1); last; last = headers.at(-1)) {

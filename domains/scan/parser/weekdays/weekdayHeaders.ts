@@ -1,3 +1,5 @@
+import { groupBy } from '@/core/collections';
+
 import { findBestChain, sortBy, type Chain } from '../collections';
 import type { Picture } from '../picture/picture';
 import { orientLine, type Line, type Orientation } from '../picture/sheet';
@@ -22,7 +24,7 @@ export interface HeaderCandidate {
   score: number;
 }
 
-export function countDaysBetween(fromWeekday: number, toWeekday: number): number {
+export function countWeekdaySteps(fromWeekday: number, toWeekday: number): number {
   return (toWeekday - fromWeekday + 7) % 7;
 }
 
@@ -38,9 +40,9 @@ function findHeaderChain(
     sortBy(headers, ({ across }) => getCenter(across)),
     ({ weight }) => weight,
     (previous, header, first) => {
-      const step = countDaysBetween(previous.weekday, header.weekday);
+      const step = countWeekdaySteps(previous.weekday, header.weekday);
       if (step === 0 || step > MAX_DAY_STEP) return null;
-      if (countDaysBetween(first.weekday, previous.weekday) + step >= 7) return null;
+      if (countWeekdaySteps(first.weekday, previous.weekday) + step >= 7) return null;
       const isAligned = getOverlap(previous.along, header.along) > 0;
       if (!isAligned || getOverlap(previous.across, header.across) > 1) return null;
       const gap = getCenter(header.across) - getCenter(previous.across);
@@ -51,10 +53,7 @@ function findHeaderChain(
 
 /** Returns the most likely candidates first. Each uses the names of one language. */
 export function findHeaderCandidates({ bitmap, lines }: Picture): HeaderCandidate[] {
-  const wordsByLocale = new Map<string, WeekdayWord[]>();
-  for (const word of lines.flatMap(findWeekdayWords)) {
-    if (!wordsByLocale.get(word.locale)?.push(word)) wordsByLocale.set(word.locale, [word]);
-  }
+  const wordsByLocale = groupBy(lines.flatMap(findWeekdayWords), ({ locale }) => locale);
   const sizes = [
     ['daysAsColumns', bitmap.width],
     ['daysAsRows', bitmap.height],
