@@ -43,9 +43,7 @@ export function TimetableCard({
         <View style={styles.header}>
           <View style={styles.titles}>
             {timetable.isActive && <StatusLabel icon={CircleCheck} label="Active" tone="accent" />}
-            <Text variant="heading" numberOfLines={3}>
-              {timetable.name}
-            </Text>
+            <Text variant="heading">{timetable.name}</Text>
             <Text variant="caption" tone="muted">
               {term}
             </Text>
