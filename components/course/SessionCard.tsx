@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { describeOverlaps, type Overlap } from '@/domains/course/overlap';
 import { type Session, sessionSchema } from '@/domains/course/schema';
+import { suggestCustomTimes } from '@/domains/course/slots';
 import { NO_PLACE } from '@/domains/location/schema';
 import type { Schedule } from '@/domains/schedule/schema';
 import { SPACING } from '@/tokens/layout';
@@ -57,6 +58,7 @@ export function SessionCard({
       <SessionTimeField
         value={session}
         periods={schedule.periods}
+        suggestions={suggestCustomTimes(schedule, session)}
         error={findError('customEnd')}
         onChange={updateSession}
       />

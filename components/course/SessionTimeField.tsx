@@ -5,31 +5,20 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { TimeRow } from '@/components/ui/DateTimeRows';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
-import { parseClockTime, toClockTime } from '@/core/dates';
 import { useFormatter } from '@/core/locale';
 import { useServices } from '@/core/services/context';
-import { getSessionTimes, type SessionTiming } from '@/domains/course/sessionTimes';
+import { getSessionTimes } from '@/domains/course/sessionTimes';
 import { createCustomTiming, createPeriodTiming } from '@/domains/course/slots';
 import { describePeriods } from '@/domains/course/wording';
-import type { PeriodTimes } from '@/domains/timetable/schema';
 import { SIZES, SPACING } from '@/tokens/layout';
 
+import { CustomTimesField, type SessionTimeFieldProps } from './CustomTimesField';
 import { StartPeriodSheet } from './StartPeriodSheet';
-
-interface SessionTimeFieldProps {
-  value: SessionTiming;
-  periods: readonly PeriodTimes[];
-  onChange: (timing: SessionTiming) => void;
-  /** Shown under the end of own times. */
-  error?: string;
-}
 
 function PeriodsField({ value, periods, onChange }: SessionTimeFieldProps) {
   const { startPeriod, periodCount } = value;
@@ -90,48 +79,6 @@ function PeriodsField({ value, periods, onChange }: SessionTimeFieldProps) {
   );
 }
 
-function CustomTimesField({ value, periods, onChange, error }: SessionTimeFieldProps) {
-  const { startMinute, endMinute } = getSessionTimes(value, periods);
-
-  function setTimes(start: number, end: number) {
-    onChange(createCustomTiming({ startMinute: start, endMinute: end }, periods));
-  }
-
-  /** A valid class keeps its length when its start moves. */
-  function moveStart(start: number) {
-    setTimes(start, endMinute > startMinute ? start + endMinute - startMinute : endMinute);
-  }
-
-  return (
-    <View>
-      <View style={styles.timeRows}>
-        <TimeRow
-          label="Starts"
-          value={toClockTime(startMinute)}
-          onChange={(time) => moveStart(parseClockTime(time))}
-        />
-        <TimeRow
-          label="Ends"
-          isEndTime
-          value={toClockTime(endMinute)}
-          error={error}
-          onChange={(time) => setTimes(startMinute, parseClockTime(time))}
-        />
-      </View>
-      <View style={styles.link}>
-        <Button
-          label="Use periods instead"
-          variant="link"
-          size="small"
-          onPress={() =>
-            onChange(createPeriodTiming(value.startPeriod, value.periodCount, periods))
-          }
-        />
-      </View>
-    </View>
-  );
-}
-
 /** The periods of a session, or its own start and end. */
 export function SessionTimeField(props: SessionTimeFieldProps) {
   return props.value.customStart === null ? (
@@ -147,6 +94,4 @@ const styles = StyleSheet.create({
   summary: { flexGrow: 1, minHeight: SIZES.field, justifyContent: 'center' },
   largeSummary: { width: '100%' },
   title: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  timeRows: { marginHorizontal: -SPACING.sm },
-  link: { paddingLeft: SPACING.xs },
 });

@@ -24,6 +24,7 @@ import {
 export type Slot = SessionTiming & Pick<Session, 'weekday'>;
 
 const DEFAULT_CLASS_DURATION = 60;
+const MAX_SUGGESTION_COUNT = 3;
 
 /** As many of `periodCount` periods from `startPeriod` as the day has. */
 export function createPeriodTiming(
@@ -65,6 +66,22 @@ export function listOccupants<Occupant extends Slot>(
     const periodTimes = { startMinute: getPeriodStart(period), endMinute: getPeriodEnd(period) };
     return timedSessions.find(({ times }) => hasOverlap(times, periodTimes))?.session;
   });
+}
+
+/** The other own times in the timetable that overlap `timing`, each once. */
+export function suggestCustomTimes(
+  { sessions, periods }: Schedule,
+  timing: SessionTiming,
+): MinuteRange[] {
+  const getKey = ({ customStart, customEnd }: SessionTiming) => [customStart, customEnd].join();
+  const times = getSessionTimes(timing, periods);
+  const others = sessions.filter(
+    (session) => session.customStart !== null && getKey(session) !== getKey(timing),
+  );
+  return [...new Map(others.map((session) => [getKey(session), session])).values()]
+    .map((session) => getSessionTimes(session, periods))
+    .filter((other) => hasOverlap(times, other))
+    .slice(0, MAX_SUGGESTION_COUNT);
 }
 
 function findFreeSlot({ sessions, periods, timetable }: Schedule): Slot {

@@ -1,4 +1,4 @@
-import { parseSlot } from '@/domains/course/slots';
+import { parseSlot, suggestCustomTimes } from '@/domains/course/slots';
 import { buildSchedule } from '@/test/builders/schedule';
 
 const schedule = buildSchedule();
@@ -41,4 +41,19 @@ test.each([
   ['23:30', '24:00'],
 ])('%s, outside the periods, gives own times until %s', (start, customEnd) => {
   expect(parseSlot({ start }, schedule)).toMatchObject({ customStart: start, customEnd });
+});
+
+test('own times that the timetable has around a period are suggested once each', () => {
+  const early = { customStart: '08:30', customEnd: '10:00' };
+  const sessions = [
+    early,
+    { ...early, weekday: 2 },
+    { customStart: '15:00', customEnd: '16:00' },
+    {},
+  ];
+  const timing = { startPeriod: 1, periodCount: 1, ...NO_OWN_TIMES };
+
+  expect(
+    suggestCustomTimes(buildSchedule({ courses: [{ name: 'Math', sessions }] }), timing),
+  ).toEqual([{ startMinute: 510, endMinute: 600 }]);
 });
