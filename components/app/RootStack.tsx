@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 
+import { useResumeScan } from '@/components/scan/useResumeScan';
 import { useHasTimetable } from '@/domains/schedule/hooks';
 
 /** The routes that read the active timetable. A route that is not listed opens without one. */
@@ -33,6 +34,7 @@ const TIMETABLE_ROUTES = [
 export function RootStack() {
   const hasTimetable = useHasTimetable();
   useEffect(() => SplashScreen.hide(), []);
+  useResumeScan();
 
   return (
     <Stack screenOptions={{ headerShown: false }}>

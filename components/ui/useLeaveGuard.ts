@@ -12,15 +12,20 @@ export interface LeaveGuard {
   prompt: { discard: () => void; cancel: () => void } | null;
 }
 
-/** Holds back the header's button, Android's back button and the iOS swipe while `isDirty`. */
-export function useLeaveGuard(isDirty: boolean): LeaveGuard {
+/**
+ * Holds back the header's button, Android's back button and the iOS swipe while `isDirty`.
+ * With `onBack`, they return to an earlier step of the same route and never leave it.
+ */
+export function useLeaveGuard(isDirty: boolean, onBack?: () => void): LeaveGuard {
   const navigation = useNavigation();
   const [heldExit, setHeldExit] = useState<{ navigate: () => void } | null>(null);
   const [approvedExit, setApprovedExit] = useState<{ navigate: () => void } | null>(null);
 
-  usePreventRemove(isDirty && !approvedExit, ({ data }) =>
-    setHeldExit({ navigate: () => navigation.dispatch(data.action) }),
-  );
+  usePreventRemove((isDirty || onBack !== undefined) && !approvedExit, ({ data }) => {
+    const navigate = onBack ?? (() => navigation.dispatch(data.action));
+    if (isDirty) setHeldExit({ navigate });
+    else navigate();
+  });
 
   // Runs after the render that lifts the guard.
   useEffect(() => approvedExit?.navigate(), [approvedExit]);

@@ -1,0 +1,5 @@
+import { ScanScreen } from '@/components/scan/ScanScreen';
+
+export default function ScanRoute() {
+  return <ScanScreen />;
+}
