@@ -9,5 +9,5 @@ export const RESET_TO_WEEK = CommonActions.reset({
 /** A screen that a link opened has no history, so it leads to the app's start. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();
-  else router.replace('/');
+  else router.replace('/start');
 }
