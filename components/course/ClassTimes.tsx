@@ -1,8 +1,10 @@
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
+import { useIsLargeText } from '@/components/ui/theme';
 import { useFormatter } from '@/core/locale';
 import { joinDetails } from '@/core/text';
+import type { Session } from '@/domains/course/schema';
 import type { CourseSummary } from '@/domains/course/search';
 import { getSessionTimes } from '@/domains/course/sessionTimes';
 import { describeWeeks } from '@/domains/course/weeks';
@@ -10,36 +12,39 @@ import { describePeriods } from '@/domains/course/wording';
 import { formatPlace } from '@/domains/location/geography';
 import { getPlace } from '@/domains/location/schema';
 
-export function ClassTimes({
-  summary: { course, sessions, schedule },
-}: {
-  summary: CourseSummary;
-}) {
+function joinLines(...lines: (string | null | false)[]): string {
+  return lines.filter(Boolean).join('\n');
+}
+
+function ClassTimeRow({ session, summary }: { session: Session; summary: CourseSummary }) {
+  const { course, schedule } = summary;
   const { formatWeekday, formatTimeRange } = useFormatter();
-  if (sessions.length === 0) return null;
+  const joinParts = useIsLargeText() ? joinLines : joinDetails;
+  const times = formatTimeRange(getSessionTimes(session, schedule.periods));
+  const periods = session.customStart === null && describePeriods(session);
+  const weeks = describeWeeks(session.weeks, schedule.timetable.weekCount);
+  const place = getPlace(session);
+  const details = joinParts(
+    session.classroom ?? course.classroom,
+    session.instructor,
+    place && formatPlace(place),
+  );
+  return (
+    <ListRow
+      title={joinParts(formatWeekday(session.weekday), times)}
+      subtitle={joinLines(joinParts(periods, weeks), details)}
+    />
+  );
+}
+
+export function ClassTimes({ summary }: { summary: CourseSummary }) {
+  if (summary.sessions.length === 0) return null;
   return (
     <Section title="Class times">
       <ListGroup>
-        {sessions.map((session) => {
-          const times = formatTimeRange(getSessionTimes(session, schedule.periods));
-          const place = getPlace(session);
-          const pattern = joinDetails(
-            session.customStart === null && describePeriods(session),
-            describeWeeks(session.weeks, schedule.timetable.weekCount),
-          );
-          const details = joinDetails(
-            session.classroom ?? course.classroom,
-            session.instructor,
-            place && formatPlace(place),
-          );
-          return (
-            <ListRow
-              key={session.id}
-              title={joinDetails(formatWeekday(session.weekday), times)}
-              subtitle={[pattern, details].filter(Boolean).join('\n')}
-            />
-          );
-        })}
+        {summary.sessions.map((session) => (
+          <ClassTimeRow key={session.id} session={session} summary={summary} />
+        ))}
       </ListGroup>
     </Section>
   );

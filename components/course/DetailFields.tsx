@@ -59,7 +59,7 @@ export function DetailFields({ control }: FieldProps) {
         control={control}
         name="course.note"
         label="Note"
-        placeholder="Office hours, textbook, what to bring"
+        placeholder="Office hours, textbook"
         multiline
       />
     </>

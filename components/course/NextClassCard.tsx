@@ -93,7 +93,10 @@ export function NextClassCard({ summary }: { summary: CourseSummary }) {
           {formatRelativeDate(date, today, 'long')}
         </Text>
         <Text font="semibold" tone="onAccent">
-          {joinDetails(formatTimeRange(occurrence), weekNumber !== null && `Week ${weekNumber}`)}
+          {joinDetails(
+            formatTimeRange(occurrence),
+            weekNumber !== null && `Week\u00a0${weekNumber}`,
+          )}
         </Text>
         {classroom && <StatusLabel icon={MapPin} label={details} tone="onAccent" />}
       </View>

@@ -90,7 +90,7 @@ export function SessionTimeField(props: SessionTimeFieldProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, paddingLeft: SPACING.sm },
-  largeRow: { flexWrap: 'wrap', paddingLeft: SPACING.lg },
+  largeRow: { flexWrap: 'wrap', gap: SPACING.sm },
   summary: { flexGrow: 1, minHeight: SIZES.field, justifyContent: 'center' },
   largeSummary: { width: '100%' },
   title: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },

@@ -7,7 +7,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { listWeekdays } from '@/core/dates';
 import { useFormatter } from '@/core/locale';
 import { useServices } from '@/core/services/context';
-import { RADII, SIZES } from '@/tokens/layout';
+import { RADII, SIZES, SPACING } from '@/tokens/layout';
 
 // The gap is part of each target, so that seven targets of 44 pt fit a card on a 360 pt screen.
 const HALF_GAP = 3;
@@ -34,8 +34,13 @@ export function WeekdayField({ value, firstWeekday = 1, onChange }: WeekdayField
     onChange(weekday);
   }
 
-  if (isLargeText)
-    return <SelectField label="Day" value={value} options={options} onChange={onChange} />;
+  if (isLargeText) {
+    return (
+      <View style={styles.menu}>
+        <SelectField label="Day" value={value} options={options} onChange={onChange} />
+      </View>
+    );
+  }
   return (
     <View role="radiogroup" aria-label="Day" style={styles.group}>
       {options.map(({ value: weekday, label }) => (
@@ -65,6 +70,7 @@ export function WeekdayField({ value, firstWeekday = 1, onChange }: WeekdayField
 }
 
 const useStyles = createStyles((colors) => ({
+  menu: { marginHorizontal: -SPACING.sm },
   group: { flexDirection: 'row', marginHorizontal: -HALF_GAP },
   target: { flex: 1, paddingHorizontal: HALF_GAP },
   chip: {
