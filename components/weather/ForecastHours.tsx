@@ -61,5 +61,5 @@ export function ForecastHours({ hours }: { hours: WeatherHour[] }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm + SPACING.xxs },
   current: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  hour: { alignItems: 'center' },
+  hour: { minWidth: SPACING.xxl, alignItems: 'center' },
 });

@@ -44,20 +44,22 @@ export function WeatherCard({ forecast, nextClass, now }: WeatherCardProps) {
     <Card role="group" aria-label="Weather" style={styles.card}>
       <ForecastHours hours={hours} />
       <View style={styles.footer}>
-        {tips.map((tip) => (
-          <StatusLabel key={tip} {...TIP_LABELS[tip]} tone="accent" />
-        ))}
-        {isForTomorrow && (
-          <Text variant="caption" tone="muted">
-            {`for ${formatTime(destination.startMinute)} tomorrow`}
-          </Text>
-        )}
-        {tips.length === 0 && hours[0] && (
-          <Text variant="caption" font="semibold">
-            {getWeatherCondition(hours[0].code)}
-          </Text>
-        )}
-        <Text variant="caption" tone="muted" style={styles.age}>
+        <View style={styles.tips}>
+          {tips.map((tip) => (
+            <StatusLabel key={tip} {...TIP_LABELS[tip]} tone="text" />
+          ))}
+          {isForTomorrow && (
+            <Text variant="caption" tone="muted">
+              {`for ${formatTime(destination.startMinute)} tomorrow`}
+            </Text>
+          )}
+          {tips.length === 0 && hours[0] && (
+            <Text variant="caption" font="semibold">
+              {getWeatherCondition(hours[0].code)}
+            </Text>
+          )}
+        </View>
+        <Text variant="caption" tone="muted">
           {formatForecastAge(forecast.fetchedAt, now)}
         </Text>
       </View>
@@ -70,9 +72,10 @@ const styles = StyleSheet.create({
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
-  age: { marginLeft: 'auto' },
+  tips: { maxWidth: '100%', gap: SPACING.xs },
 });

@@ -1,7 +1,5 @@
-import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import { useMemo } from 'react';
 
-import { Banner } from '@/components/ui/Banner';
 import { useNow } from '@/core/clock';
 import { getStartInstant, toIsoDate } from '@/core/dates';
 import { useServices } from '@/core/services/context';
@@ -12,6 +10,7 @@ import { usePreferences } from '@/domains/settings/hooks';
 import { useForecast } from '@/domains/weather/useForecast';
 import { useWeatherLocation } from '@/domains/weather/useWeatherLocation';
 
+import { LocationRequestCard } from './LocationRequestCard';
 import { WeatherCard } from './WeatherCard';
 
 function EnabledWeatherStrip({ source }: { source: WeatherSource }) {
@@ -26,16 +25,15 @@ function EnabledWeatherStrip({ source }: { source: WeatherSource }) {
       ),
     [schedule, now],
   );
-  const { coordinates, canRequestPermission, requestPermission } = useWeatherLocation(nextClass);
+  const { coordinates, missingPermission, requestPermission } = useWeatherLocation(nextClass);
   const forecast = useForecast(source, coordinates);
 
   if (forecast) return <WeatherCard forecast={forecast} nextClass={nextClass} now={now} />;
-  if (!canRequestPermission) return null;
+  if (!missingPermission) return null;
   return (
-    <Banner
-      icon={CloudSun}
-      title="See the weather for your way to class"
-      action={{ label: 'Use my location', onPress: () => void requestPermission() }}
+    <LocationRequestCard
+      isDenied={missingPermission === 'denied'}
+      onRequest={() => void requestPermission()}
     />
   );
 }

@@ -14,8 +14,8 @@ interface DeviceReading {
 
 export interface WeatherLocation {
   coordinates: Coordinates | null;
-  /** Only the phone could give a location, and the student has not been asked yet. */
-  canRequestPermission: boolean;
+  /** The state of the permission, when granting it is the only way to a location. */
+  missingPermission: Exclude<PermissionState, 'granted'> | null;
   requestPermission: () => Promise<void>;
 }
 
@@ -49,9 +49,10 @@ export function useWeatherLocation(nextClass: Occurrence | null): WeatherLocatio
   }
 
   if (classPlace || !device) {
-    return { coordinates: classPlace, canRequestPermission: false, requestPermission };
+    return { coordinates: classPlace, missingPermission: null, requestPermission };
   }
   const coordinates = device.coordinates ?? listCourseBuildings(schedule)[0]?.place ?? null;
-  const canRequestPermission = !coordinates && device.permission === 'undetermined';
-  return { coordinates, canRequestPermission, requestPermission };
+  const missingPermission =
+    coordinates || device.permission === 'granted' ? null : device.permission;
+  return { coordinates, missingPermission, requestPermission };
 }

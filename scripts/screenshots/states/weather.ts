@@ -1,3 +1,5 @@
+import type { Page } from 'playwright-core';
+
 import type { ScreenState } from '../state';
 
 const OFFLINE_CACHE = {
@@ -12,15 +14,23 @@ const OFFLINE_CACHE = {
   })),
 };
 
+/** With large text, Today opens scrolled past the strip. */
+const scrollToStrip = (page: Page) =>
+  page
+    .getByLabel(/^Weather$|^Use my location/)
+    .evaluate((strip) => strip.scrollIntoView({ block: 'center' }));
+
 export const states: ScreenState[] = [
   {
     name: 'fahrenheit',
     route: '/',
+    steps: scrollToStrip,
     query: { sample: 'typical', now: '2027-01-14T07:00', locale: 'en-US' },
   },
   {
     name: 'offline-with-two-tips',
     route: '/',
+    steps: scrollToStrip,
     query: {
       sample: 'typical',
       now: '2027-01-13T08:00',
@@ -31,6 +41,7 @@ export const states: ScreenState[] = [
   {
     name: 'needs-location',
     route: '/',
+    steps: scrollToStrip,
     query: { sample: 'large', now: '2027-01-13T06:00', undetermined: 'location' },
   },
   {

@@ -134,12 +134,27 @@ describe('the location', () => {
     expect(phone.weatherSource.requests).toEqual([{ lat: 55.92, lng: -3.17 }]);
   });
 
+  test('leads to the phone’s settings when only a denied permission could give one', async () => {
+    const app = await openToday(createPhone({ permission: 'denied' }), {
+      courses: [{ name: 'Math' }],
+    });
+    fireEvent.press(screen.getByRole('button', { name: /^Allow location access/ }));
+    expect(app.links.opened).toEqual([{ target: 'settings' }]);
+  });
+
+  test('is no longer asked for once the student dismisses the request', async () => {
+    await openToday(createPhone(), { courses: [{ name: 'Math' }] });
+    fireEvent.press(screen.getByRole('button', { name: 'Turn off weather' }));
+    await advanceTimers();
+    expect(screen.queryByRole('button', { name: /^Use my location/ })).toBeNull();
+  });
+
   test('prompts for the permission only after a tap', async () => {
     const phone = createPhone();
     phone.location.setPosition(HOME);
     await openToday(phone, { courses: [{ name: 'Math' }] });
     expect(phone.location.getPromptCount()).toBe(0);
-    fireEvent.press(screen.getByRole('button', { name: 'Use my location' }));
+    fireEvent.press(screen.getByRole('button', { name: /^Use my location/ }));
     await advanceTimers();
     expect(queryStrip()).toBeOnTheScreen();
   });
@@ -175,7 +190,7 @@ describe('settings', () => {
 
   test('without a source, Today offers no location prompt', async () => {
     await openToday(createPhone({ weatherSource: null }), { courses: [{ name: 'Math' }] });
-    expect(screen.queryByRole('button', { name: 'Use my location' })).toBeNull();
+    expect(screen.queryByRole('button', { name: /^Use my location/ })).toBeNull();
   });
 
   test('without a source, Settings says why', async () => {
