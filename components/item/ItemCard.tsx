@@ -1,4 +1,7 @@
-import { STATUS_LABELS, useStatusLabel } from '@/components/schedule/statusLabels';
+import { useState } from 'react';
+
+import { PhoneEventSheet } from '@/components/calendar/PhoneEventSheet';
+import { useStatusLabel } from '@/components/schedule/statusLabels';
 import { Card } from '@/components/ui/Card';
 import type { StatusLabelProps } from '@/components/ui/StatusLabel';
 import { useClock } from '@/core/clock';
@@ -14,7 +17,6 @@ import { ItemRow, OVERDUE_LABEL } from './ItemRow';
 function useSegmentStatus(segment: ItemSegment): StatusLabelProps | null {
   const timeStatus = useStatusLabel(segment);
   const status = useClock((now) => getItemStatus(segment.item, toLocalDateTime(now)));
-  if (status === 'done') return { ...STATUS_LABELS.past, label: 'Done', tone: 'success' };
   if (status === 'overdue') return OVERDUE_LABEL;
   return segment.isAllDay || segment.item.kind === 'reminder' ? null : timeStatus;
 }
@@ -24,6 +26,7 @@ export function ItemCard({ segment }: { segment: ItemSegment }) {
   const { item } = segment;
   const formatter = useFormatter();
   const status = useSegmentStatus(segment);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <Card isFlush>
       <ItemRow
@@ -31,8 +34,11 @@ export function ItemCard({ segment }: { segment: ItemSegment }) {
         timeText={describeSegmentTime(segment, formatter)}
         kindText={ITEM_KIND_LABELS[item.kind]}
         status={status}
-        onPress={() => openItemEditor(item.id)}
+        onPress={() =>
+          item.kind === 'phoneEvent' ? setIsSheetOpen(true) : openItemEditor(item.id)
+        }
       />
+      {isSheetOpen && <PhoneEventSheet item={item} onClose={() => setIsSheetOpen(false)} />}
     </Card>
   );
 }

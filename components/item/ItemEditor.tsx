@@ -47,7 +47,7 @@ export function ItemEditor({ initialItem, isNew }: ItemEditorProps) {
     <FormScreen
       {...screenProps}
       title={`${isNew ? 'New' : 'Edit'} ${values.kind}`}
-      error={Object.keys(errors).length > 0 ? 'Check the marked fields' : null}
+      error={(errors.start ?? errors.end)?.message}
       headerActions={
         !isNew && (
           <DeleteItemButton item={initialItem} onDeleted={() => screenProps.guard.leave()} />
