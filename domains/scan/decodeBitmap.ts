@@ -4,7 +4,17 @@ import { decode } from 'fast-png';
 
 import type { Bitmap } from './parser/types';
 
-const WHITE = 255;
+const MAX_VALUE = 255;
+
+function keepHighBytes(samples: Uint16Array): Uint16Array {
+  return samples.map((sample) => sample >> 8);
+}
+
+function blendWithWhite(data: Uint8Array, pixelOffset: number, alpha: number): void {
+  for (let offset = pixelOffset; offset < pixelOffset + 3; offset++) {
+    data[offset] = ((data[offset] ?? 0) * alpha) / MAX_VALUE + MAX_VALUE - alpha;
+  }
+}
 
 /** Decodes a grayscale or RGB PNG of 8 or 16 bits per channel. Transparent pixels become white. */
 export function decodeBitmap(pngBytes: Uint8Array): Bitmap {
@@ -12,16 +22,17 @@ export function decodeBitmap(pngBytes: Uint8Array): Bitmap {
   if (palette || depth < 8) {
     throw new Error(`Unsupported PNG: depth=${depth}, indexed=${palette !== undefined}`);
   }
-  const shift = depth - 8;
+  const bytes = samples instanceof Uint16Array ? keepHighBytes(samples) : samples;
   const channelStep = channels >= 3 ? 1 : 0;
   const hasAlpha = channels % 2 === 0;
-  const data = new Uint8Array(width * height * 3);
-  for (let source = 0, target = 0; target < data.length; source += channels, target += 3) {
-    const opacity = hasAlpha ? ((samples[source + channels - 1] ?? 0) >> shift) / WHITE : 1;
-    const backdrop = WHITE * (1 - opacity);
-    data[target] = ((samples[source] ?? 0) >> shift) * opacity + backdrop;
-    data[target + 1] = ((samples[source + channelStep] ?? 0) >> shift) * opacity + backdrop;
-    data[target + 2] = ((samples[source + 2 * channelStep] ?? 0) >> shift) * opacity + backdrop;
+  const byteCount = width * height * 3;
+  const data = new Uint8Array(byteCount);
+  for (let source = 0, target = 0; target < byteCount; source += channels, target += 3) {
+    data[target] = bytes[source] ?? 0;
+    data[target + 1] = bytes[source + channelStep] ?? 0;
+    data[target + 2] = bytes[source + 2 * channelStep] ?? 0;
+    const alpha = hasAlpha ? (bytes[source + channels - 1] ?? 0) : MAX_VALUE;
+    if (alpha < MAX_VALUE) blendWithWhite(data, target, alpha);
   }
   return { width, height, data };
 }

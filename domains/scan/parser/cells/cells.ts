@@ -1,18 +1,17 @@
 import type { TimeAxis } from '../axis/slots';
 import { getBodyStart } from '../axis/timeAxis';
 import { getMedian, getShare, sortBy } from '../collections';
-import { findEdges, type Edge } from '../picture/edges';
+import type { Edge } from '../picture/edges';
 import type { Line, Region, Sheet } from '../picture/sheet';
 import { splitFusedLines } from '../picture/splitLines';
 import { containsPosition, getCenter, getLength, getOverlap, uniteSpans, type Span } from '../span';
 import type { DayBand } from '../weekdays/dayBands';
 import { mergeBlocks } from './blocks';
-import { findLane, hasInnerWall } from './lanes';
+import { findDayBlocks } from './dayBlocks';
 import { cutSegments, type Segment } from './segments';
 import { splitBySlot, splitParagraphs } from './splitCells';
 import { measureTableStyle, type TableStyle } from './tableStyle';
 
-const MAX_LANES_PER_DAY = 12;
 const MIN_COLORED_SHARE = 0.7;
 /** With fewer edges per slot than this in most days, a table has no rulings. */
 const MIN_EDGES_PER_SLOT = 0.3;
@@ -54,32 +53,6 @@ function listDayLines(sheet: Sheet, band: DayBand, extent: Span): Line[] {
   if (sheet.orientation === 'daysAsColumns') return lines;
   const cuts = band.edges.filter(({ strength }) => strength >= MIN_CUTTING_STRENGTH).map(getCenter);
   return splitFusedLines(lines, cuts, sheet.orientation);
-}
-
-/** Finds the blocks of parallel classes, each of which has its own edges. */
-function findParallelBlocks(
-  sheet: Sheet,
-  band: DayBand,
-  lines: readonly Line[],
-  findBlocks: (lane: Span, edges: Edge[], lines: readonly Line[]) => Segment[],
-): Segment[] {
-  const blocks: Segment[] = [];
-  for (const line of lines) {
-    if (blocks.length >= MAX_LANES_PER_DAY) break;
-    if (blocks.some((block) => block.lines.includes(line))) continue;
-    const lane = findLane(sheet, band.across, line);
-    if (!lane) continue;
-    const laneLines = lines.filter(
-      (other) =>
-        containsPosition(lane, getCenter(other.across)) &&
-        !blocks.some((block) => block.lines.includes(other)),
-    );
-    const block = findBlocks(lane, findEdges(sheet, lane), laneLines).find((other) =>
-      other.lines.includes(line),
-    );
-    if (block && hasInnerWall(sheet, band.across, block)) blocks.push(block);
-  }
-  return blocks;
 }
 
 /** The positions where a cell may begin: between periods, or on a full or half interval of time. */
@@ -131,16 +104,10 @@ export function findCells(sheet: Sheet, bands: readonly DayBand[], axis: TimeAxi
       (block) => block.lines.length > 0,
     );
 
-  const blocksByDay = days.map(({ band, lines }) => {
-    const parallelBlocks = findParallelBlocks(sheet, band, lines, findBlocks);
-    const otherLines = lines.filter(
-      (line) => !parallelBlocks.some((block) => block.lines.includes(line)),
-    );
-    return {
-      band,
-      blocks: [...parallelBlocks, ...findBlocks(band.across, band.edges, otherLines)],
-    };
-  });
+  const blocksByDay = days.map(({ band, lines }) => ({
+    band,
+    blocks: findDayBlocks(sheet, band, lines, findBlocks),
+  }));
   const headerLimit = extent.start - sheet.textHeight;
   const isBelowHeader = ({ along }: Segment) => along.start >= headerLimit;
   const bodyBlocks = blocksByDay.flatMap(({ blocks }) => blocks).filter(isBelowHeader);

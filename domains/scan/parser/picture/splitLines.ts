@@ -1,6 +1,7 @@
 import type { RecognizedLine } from '@/core/services/textRecognizer';
 
 import { findBest } from '../collections';
+import { isBreak } from '../fields/vocabulary';
 import { estimateWidth } from '../text';
 import { orientLine, sliceLine, type Line, type Orientation } from './sheet';
 
@@ -36,6 +37,8 @@ export function splitFusedLines(
   orientation: Orientation,
 ): Line[] {
   return lines.flatMap((line) => {
+    // The name of a break often runs across several cells.
+    if (isBreak(line.text)) return line;
     const parts = xPositions.reduce<RecognizedLine[]>(
       (current, x) => current.flatMap((part) => splitLine(part, x)),
       [line],

@@ -100,6 +100,14 @@ describe('layouts', () => {
     ]);
   });
 
+  it('attaches a room that has its own column within the day', () => {
+    const cells = [
+      { text: 'Art', day: 0, dayCount: 0.6, slot: 0 },
+      { text: '204', day: 0.6, dayCount: 0.4, slot: 0 },
+    ];
+    expect(scanTable({ cells })).toMatchObject([{ name: 'Art', classroom: '204' }]);
+  });
+
   it.each([
     ['days', false, ['Physics day 1, 1+1', 'History day 2, 1+1']],
     ['periods', true, ['Physics day 1, 1+1', 'History day 1, 2+1']],
