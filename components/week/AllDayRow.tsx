@@ -26,7 +26,7 @@ interface DayChipProps {
 
 function DayChip({ text, label, tone, metrics, onPress }: DayChipProps) {
   const styles = useStyles();
-  const width = (metrics.columnWidth - BLOCK_GAP - 2 * PADDING) / metrics.fontSize;
+  const width = (metrics.columnWidth - BLOCK_GAP - 1.5 * PADDING) / metrics.fontSize;
   return (
     <Touchable
       testID="grid-chip"

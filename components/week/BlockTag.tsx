@@ -18,12 +18,15 @@ export function BlockTag({ icon, label, isStacked, color, metrics }: BlockTagPro
       <View style={[styles.icon, { height: metrics.lineHeight }]}>
         <Icon icon={icon} size={metrics.iconSize} color={color} />
       </View>
-      {label !== null && <GridText lines={[label]} metrics={metrics} style={{ color }} />}
+      {label !== null && (
+        <GridText lines={[label]} metrics={metrics} style={[styles.label, { color }]} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  label: { letterSpacing: -0.3 },
   inline: { flexDirection: 'row', gap: 1 },
   // The glyph has a margin of its own, which would indent it against the text.
   icon: { justifyContent: 'center', marginLeft: -1 },

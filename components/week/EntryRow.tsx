@@ -37,6 +37,7 @@ export function EntryRow({ entry, showsWeekday, ...pressProps }: EntryRowProps) 
         formatEntryTime(entry, formatter),
         getEntryDetail(entry),
       )}
+      hasChevron={false}
       badge={tag && <StatusLabel {...tag} />}
       accessibilityLabel={describeEntry(entry, status, formatter)}
     />

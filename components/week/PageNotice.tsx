@@ -63,7 +63,7 @@ export function PageNotice({
       <Notice
         icon={BookPlus}
         title="Add your first course"
-        action="Tap here, or its slot in the grid"
+        action="Tap its day and time in the grid"
         onPress={() => router.push('/course/new')}
       />
     );

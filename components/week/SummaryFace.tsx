@@ -1,10 +1,9 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { createStyles, useColors } from '@/components/ui/theme';
 import { type BlockSize, fitEntryName } from '@/domains/schedule/grid/blockText';
 import { type GridEntry, isClass } from '@/domains/schedule/grid/entries';
 import type { GridMetrics } from '@/domains/schedule/grid/metrics';
-
 import { RADII, SPACING } from '@/tokens/layout';
 
 import { GridText } from './GridText';
@@ -59,7 +58,9 @@ export function SummaryFace({ entries, size, metrics }: SummaryFaceProps) {
 const useStyles = createStyles((colors) => ({
   face: {
     flex: 1,
-    padding: PADDING,
+    padding: PADDING - StyleSheet.hairlineWidth,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
     overflow: 'hidden',
     borderRadius: SPACING.sm,
     backgroundColor: colors.card,

@@ -39,9 +39,15 @@ export function WeekPreview({ schedule }: { schedule: Schedule }) {
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(windowWidth - 2 * SCREEN_INSET);
   const layout = useMemo(() => {
-    const page = getPreviewPage(schedule);
+    // A holiday in the chosen week would hide classes that the timetable has.
+    const usualSchedule = { ...schedule, changes: [] };
+    const page = getPreviewPage(usualSchedule);
     const metrics = computeGridMetrics(width, page.dates.length, fontScale);
-    return computeGridLayout(schedule, page, [], { metrics, timeAxis: false, fittedHeight: 0 });
+    return computeGridLayout(usualSchedule, page, [], {
+      metrics,
+      timeAxis: false,
+      fittedHeight: 0,
+    });
   }, [schedule, width, fontScale]);
   const { axisWidth, columnWidth, axisFontScale } = layout.metrics;
   const courseNames = formatList(schedule.courses.map(({ name }) => name)) || 'no courses';

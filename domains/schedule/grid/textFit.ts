@@ -15,6 +15,8 @@ export interface TextBox {
 
 export const ELLIPSIS = '…';
 const MAX_INITIALS_LINE_COUNT = 2;
+/** A narrower box always drops the word "Room", so that neighbouring blocks look alike. */
+const MIN_FULL_ROOM_WIDTH = 5.3;
 const CJK = '\\u2e80-\\u9fff\\uac00-\\ud7af\\uff00-\\uffef';
 /** A line may end after a space, a hyphen, a slash or any CJK character. */
 const UNBREAKABLE_RUN = new RegExp(`（?[${CJK}][），。、]? ?|[^ ${CJK}/-]+[/-]? ?|[/-] ?`, 'g');
@@ -54,7 +56,7 @@ function endWithEllipsis(line: string, width: number): string {
     if (kept && measureText(kept + glyph + ELLIPSIS) > width) break;
     kept += glyph;
   }
-  return kept.trimEnd() + ELLIPSIS;
+  return kept.replace(/[ .]+$/, '') + ELLIPSIS;
 }
 
 /** The last resort: whatever does not fit gives way to an ellipsis. */
@@ -110,16 +112,16 @@ export function fitName(name: string, ownAbbreviation: string | null, box: TextB
   );
 }
 
-/** As `fitName`, for free text, whose initials would mean nothing. */
+/** Free text has no abbreviations that a reader would recognize, so it is only truncated. */
 export function fitTitle(title: string, box: TextBox): string[] {
-  return wrapIfFitting(title, box) ?? truncateText(shortenWideWords(title, box.width), box);
+  return wrapIfFitting(title, box) ?? truncateText(title, box);
 }
 
 /** The fullest form of a room that fits. Its number is the last part to go. */
 export function fitRoom(room: string, box: TextBox): string[] {
   const oneLine = { ...box, lineCount: 1 };
   return (
-    wrapIfFitting(room, oneLine) ??
+    (box.width >= MIN_FULL_ROOM_WIDTH ? wrapIfFitting(room, oneLine) : null) ??
     wrapIfFitting(room.replace(GENERIC_ROOM_WORD, ''), box) ??
     wrapIfFitting(shortenAllWords(room), oneLine) ??
     wrapIfFitting(room.match(ROOM_NUMBER)?.at(-1), oneLine) ??

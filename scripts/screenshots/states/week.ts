@@ -47,6 +47,15 @@ export const states: ScreenState[] = [
     await page.getByRole('heading', { name: 'Week 3' }).waitFor();
   }),
   createState('not-in-term', { now: '2026-12-29T10:30' }),
+  createState('after-term', { now: '2027-05-05T10:30', appearance: { dayMode: 3 } }),
+  {
+    name: 'no-courses',
+    route: '/timetable/new',
+    steps: async (page) => {
+      await pressButton('Create timetable')(page);
+      await page.getByRole('button', { name: /^Add your first course/ }).waitFor();
+    },
+  },
   createState('week-selector', {}, pressButton(/Choose week/)),
   createState('view-options', {}, pressButton('View options')),
   createState('hidden-days', {}, pressButton('1 class on Saturday')),

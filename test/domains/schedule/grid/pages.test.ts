@@ -91,3 +91,14 @@ test('the preview has a weekend only when it has classes', () => {
   const weekendTerm = buildSchedule({ courses: [{ name: 'Math', sessions: [{ weekday: 6 }] }] });
   expect([schedule, weekendTerm].map((term) => getPreviewPage(term).dates.length)).toEqual([5, 7]);
 });
+
+test('the preview of a term that starts on Wednesday takes Monday from the same teaching week', () => {
+  const term = buildSchedule({ timetable: { termStart: '2026-09-02' } });
+  expect(getPreviewPage(term).dates).toEqual([
+    '2026-09-07',
+    '2026-09-08',
+    '2026-09-02',
+    '2026-09-03',
+    '2026-09-04',
+  ]);
+});
