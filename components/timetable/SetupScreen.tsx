@@ -20,6 +20,10 @@ interface SetupScreenProps extends PropsWithChildren {
   form: ReturnType<typeof useTermForm>;
   /** Whether a field outside `form` has changed. */
   hasOtherChanges?: boolean;
+  /** Blocks saving, and is shown above the button. */
+  issue?: string | null;
+  /** Returns to an earlier step of the same route, in place of leaving it. */
+  onBack?: () => void;
   buildSchedule: (settings: TermSettings) => Schedule;
 }
 
@@ -29,7 +33,7 @@ export function SetupScreen(props: SetupScreenProps) {
   const store = useScheduleStore();
   const navigation = useNavigation();
   const { reportWrite } = useSave();
-  const guard = useLeaveGuard(form.isDirty || hasOtherChanges);
+  const guard = useLeaveGuard(form.isDirty || hasOtherChanges, props.onBack);
   // Read once, since saving replaces the active timetable while this screen is still visible.
   const [current] = useState(() => store.getState().schedule?.timetable);
   const [keepsCurrentActive, setKeepsCurrentActive] = useState(false);
@@ -41,6 +45,7 @@ export function SetupScreen(props: SetupScreenProps) {
   }, [isReadyForWeek, navigation]);
 
   function saveTimetable(settings: TermSettings) {
+    if (props.issue) return;
     const schedule = buildSchedule(settings);
     const result = store.addSchedules(
       [schedule],
@@ -55,7 +60,7 @@ export function SetupScreen(props: SetupScreenProps) {
       title={title}
       submitLabel={submitLabel}
       guard={guard}
-      error={form.submitError}
+      error={form.submitError ?? props.issue}
       onSubmit={form.handleSubmit(saveTimetable)}
     >
       <TimetableNameField control={form.control} />

@@ -19,6 +19,12 @@ import { useTermForm } from './useTermForm';
 export interface ScanSource {
   /** The periods read from the picture, if any. */
   periods: readonly PeriodTimes[] | null;
+  /** The initial length of the term. */
+  weekCount: number;
+  /** Why a schedule that has only a term and periods cannot hold the scanned courses. */
+  findIssue(empty: Schedule): string | null;
+  /** Returns to the review. */
+  onBack: () => void;
   /** Adds the scanned courses to a schedule that has only a term and periods. */
   fillSchedule(empty: Schedule): Schedule;
 }
@@ -27,7 +33,11 @@ export interface ScanSource {
 export function TemplateSetup({ scan, children }: PropsWithChildren<{ scan?: ScanSource }>) {
   const { clock, generateId, getLocaleSettings } = useServices();
   const timetables = useTimetables();
-  const [blank] = useState(() => createSchedule(generateId(), clock.getNow(), timetables));
+  const [blank] = useState(() => {
+    const schedule = createSchedule(generateId(), clock.getNow(), timetables);
+    if (!scan) return schedule;
+    return { ...schedule, timetable: { ...schedule.timetable, weekCount: scan.weekCount } };
+  });
   const form = useTermForm(blank);
 
   const scannedTemplate = scan?.periods
@@ -38,9 +48,15 @@ export function TemplateSetup({ scan, children }: PropsWithChildren<{ scan?: Sca
   );
   const [template, setTemplate] = useState(initialTemplate);
 
+  function addPeriods(schedule: Schedule): Schedule {
+    return {
+      ...schedule,
+      periods: buildPeriods(template.periods, schedule.timetable.id, generateId),
+    };
+  }
+
   function addRows(schedule: Schedule): Schedule {
-    const periods = buildPeriods(template.periods, schedule.timetable.id, generateId);
-    return scan ? scan.fillSchedule({ ...schedule, periods }) : { ...schedule, periods };
+    return scan ? scan.fillSchedule(addPeriods(schedule)) : addPeriods(schedule);
   }
 
   return (
@@ -49,6 +65,8 @@ export function TemplateSetup({ scan, children }: PropsWithChildren<{ scan?: Sca
       submitLabel="Create timetable"
       form={form}
       hasOtherChanges={template.name !== initialTemplate.name}
+      issue={form.draft && scan?.findIssue(addPeriods(form.draft))}
+      onBack={scan?.onBack}
       buildSchedule={(settings) => addRows(applyTermSettings(blank, settings, generateId))}
     >
       <TermFields
