@@ -53,7 +53,8 @@ export function CourseSearch() {
         query={query}
         showsTimetable={includesInactive}
         header={header}
-        emptyState={emptyState}
+        // The wrapper keeps the message at the top, clear of the keyboard.
+        emptyState={<View>{emptyState}</View>}
       />
     </>
   );
