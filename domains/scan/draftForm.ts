@@ -55,9 +55,13 @@ export function createFormValues(
 }
 
 /** Periods stay numbers only if the picture gave no times, as Timetable Setup then supplies them. */
-function convertTiming(session: Session, table: ScannedTable, { periods }: Schedule): DraftTiming {
+function convertTiming(
+  session: Session,
+  hasClockTimes: boolean,
+  { periods }: Schedule,
+): DraftTiming {
   const { startPeriod, periodCount, customStart } = session;
-  if (table.periods === null && customStart === null) {
+  if (!hasClockTimes && customStart === null) {
     return { kind: 'periods', startPeriod, periodCount };
   }
   return { kind: 'times', ...getSessionTimes(session, periods) };
@@ -72,13 +76,14 @@ export function applyFormValues(
 ): ClassDraft[] {
   const { weekCount } = schedule.timetable;
   const hasSameWeeks = session.weeks.join() === resolveWeeks(draft.weeks, weekCount).join();
+  const hasClockTimes = draft.timing ? draft.timing.kind === 'times' : table.periods !== null;
   const saved = {
     ...draft,
     name,
     classroom,
     instructor,
     weekday: session.weekday,
-    timing: convertTiming(session, table, schedule),
+    timing: convertTiming(session, hasClockTimes, schedule),
     // Untouched weeks keep those past this term, which another destination may have.
     weeks: hasSameWeeks
       ? draft.weeks
