@@ -8,6 +8,7 @@ import { Section } from '@/components/ui/Section';
 import { useEditorForm } from '@/components/ui/useEditorForm';
 import { saveItem } from '@/domains/item/edits';
 import { type Item, ITEM_KINDS, itemSchema } from '@/domains/item/schema';
+import { getDefaultEnd } from '@/domains/item/timing';
 import { ITEM_KIND_LABELS } from '@/domains/item/wording';
 import { useReminderScheduler } from '@/domains/reminder/hooks';
 
@@ -43,6 +44,12 @@ export function ItemEditor({ initialItem, isNew }: ItemEditorProps) {
   );
   const isReminder = values.kind === 'reminder';
 
+  /** A new reminder drops the end that was suggested for an event. */
+  function changeKind(kind: Item['kind']) {
+    const dropsEnd = isNew && kind === 'reminder' && values.end === getDefaultEnd(values.start);
+    update(dropsEnd ? { kind, end: null } : { kind });
+  }
+
   return (
     <FormScreen
       {...screenProps}
@@ -62,12 +69,7 @@ export function ItemEditor({ initialItem, isNew }: ItemEditorProps) {
         autoFocus={isNew}
         returnKeyType="done"
       />
-      <ChoiceChips
-        label="Type"
-        choices={KIND_CHOICES}
-        value={values.kind}
-        onChange={(kind) => update({ kind })}
-      />
+      <ChoiceChips label="Type" choices={KIND_CHOICES} value={values.kind} onChange={changeKind} />
       {isReminder && !isNew && (
         <ListGroup>
           <OptionRow

@@ -1,22 +1,25 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
+import { useMemo } from 'react';
 
 import { COURSE_ICONS } from '@/components/course/courseIcons';
 import { ITEM_ICONS } from '@/components/item/itemIcons';
 import { openItemEditor } from '@/components/item/itemLinks';
 import { openCourseDetail } from '@/components/schedule/occurrenceLinks';
 import { ListRow } from '@/components/ui/ListRow';
-import { useToday } from '@/core/clock';
-import { toLocalDateTime } from '@/core/dates';
+import { useNow } from '@/core/clock';
+import { toIsoDate, toLocalDateTime } from '@/core/dates';
 import { useFormatter } from '@/core/locale';
 import { joinDetails } from '@/core/text';
 import { describeItemTime } from '@/domains/item/wording';
+import { findNextReminder } from '@/domains/reminder/dueReminders';
+import { useSchedule } from '@/domains/schedule/hooks';
 
 import { STYLE_ROWS } from './reminderStyles';
-import { useNextReminder } from './useNextReminder';
 
 export function NextReminderRow() {
-  const reminder = useNextReminder();
-  const today = useToday();
+  const schedule = useSchedule();
+  const now = useNow();
+  const reminder = useMemo(() => findNextReminder(schedule, now), [schedule, now]);
   const formatter = useFormatter();
   if (!reminder)
     return (
@@ -25,7 +28,7 @@ export function NextReminderRow() {
 
   const timeText = describeItemTime(
     { start: toLocalDateTime(new Date(reminder.fireTime)), end: null },
-    today,
+    toIsoDate(now),
     formatter,
   );
   const subtitle = joinDetails(timeText, STYLE_ROWS[reminder.style].title);

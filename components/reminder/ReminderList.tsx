@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 
+import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -66,10 +67,10 @@ export function ReminderList({ value, onChange }: ReminderListProps) {
           );
         })}
         {value.length < MAX_REMINDER_COUNT && (
-          <ListRow
+          <Button
+            variant="link"
             icon={Plus}
-            title="Add a reminder"
-            hasChevron={false}
+            label="Add a reminder"
             onPress={() => setEditedSetting(createSetting(generateId(), value))}
           />
         )}

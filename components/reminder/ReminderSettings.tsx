@@ -58,7 +58,7 @@ export function ReminderSettings() {
       </Section>
       <Section
         title="Next reminder"
-        footnote="Reminders are set up to two weeks ahead each time you open Termbell."
+        footnote="Each time you open Termbell, it schedules up to two weeks of reminders."
       >
         <ListGroup>
           <NextReminderRow />

@@ -9,6 +9,6 @@ export const STYLE_ROWS = {
   alarm: {
     icon: AlarmClock,
     title: 'Alarm',
-    subtitle: 'Rings for 90 seconds, or until you stop it',
+    subtitle: 'Rings for up to 90 seconds',
   },
 } satisfies Record<Reminder['style'], RowContentProps>;

@@ -7,6 +7,7 @@ import { WeatherStrip } from '@/components/weather/WeatherStrip';
 import { useClock } from '@/core/clock';
 import type { IsoDate } from '@/core/dates';
 import { useItemSegments } from '@/domains/item/hooks';
+import { useScheduleReminderProblem } from '@/domains/reminder/hooks';
 import { buildAgenda, findFeaturedOccurrence } from '@/domains/schedule/agenda';
 import { useSchedule } from '@/domains/schedule/hooks';
 import { isTakingPlace, listOccurrences } from '@/domains/schedule/occurrences';
@@ -30,9 +31,10 @@ export function Agenda({ today }: { today: IsoDate }) {
   const featuredIndex = entries.findIndex(({ key }) => key === featuredKey);
   const footerRowIndex = entries.length + 1;
   const endOfDayRowIndex = hadClasses ? entries.length : 0;
-  const { listProps, measureRow } = useInitialScroll(
-    featuredKey === null ? endOfDayRowIndex : featuredIndex + 1,
-  );
+  const currentRowIndex = featuredKey === null ? endOfDayRowIndex : featuredIndex + 1;
+  // The banner that offers the permission prompt must not open scrolled out of view.
+  const needsPermission = useScheduleReminderProblem() === 'undetermined';
+  const { listProps, measureRow } = useInitialScroll(needsPermission ? 0 : currentRowIndex);
 
   return (
     <FlatList

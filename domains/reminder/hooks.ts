@@ -1,7 +1,12 @@
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
+import { useToday } from '@/core/clock';
+import { toInstant } from '@/core/dates';
 import { createRequiredContext } from '@/core/requiredContext';
+import { useSchedule } from '@/domains/schedule/hooks';
 
+import { findNextReminder } from './dueReminders';
 import type { ReminderScheduler, ReminderStatus } from './scheduler';
 
 export const [ReminderSchedulerContext, useReminderScheduler] =
@@ -17,4 +22,15 @@ function selectProblem({ permission, hasFailed }: ReminderStatus): ReminderProbl
 
 export function useReminderProblem(): ReminderProblem | null {
   return useStore(useReminderScheduler().status, selectProblem);
+}
+
+/** Null unless the active timetable has a reminder, today or later, that the problem affects. */
+export function useScheduleReminderProblem(): ReminderProblem | null {
+  const problem = useReminderProblem();
+  const schedule = useSchedule();
+  const today = useToday();
+  return useMemo(
+    () => (problem && findNextReminder(schedule, toInstant(today, 0)) ? problem : null),
+    [problem, schedule, today],
+  );
 }

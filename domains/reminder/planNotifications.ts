@@ -45,7 +45,7 @@ function createRefillNotice(
     fireAt: new Date(Math.max(eveningBefore.getTime(), afterLast)),
     style: 'normal',
     title: 'Open Termbell to keep your reminders',
-    body: 'They are set up to two weeks ahead. Tap to set the next ones.',
+    body: 'Tap to schedule the next ones.',
     data: {},
   };
 }
