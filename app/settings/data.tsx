@@ -5,7 +5,7 @@ import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 export default function DataRoute() {
   return (
     <Screen>
-      <StackHeader title="Share and back up" />
+      <StackHeader title="Share and backup" />
       <ScreenScrollView>
         <TransferOptions />
       </ScreenScrollView>

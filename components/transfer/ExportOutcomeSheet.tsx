@@ -18,7 +18,7 @@ export function ExportOutcomeSheet({ outcome, onRetry, onClose }: ExportOutcomeS
     return (
       <ConfirmSheet
         title="Cloud drive not available"
-        message="Termbell couldn’t hand the file to another app. Your timetables are unchanged. Check that your phone has free storage, then try again."
+        message="The file couldn’t be shared. Your timetables are unchanged. Check that your phone has free storage."
         confirmLabel="Try again"
         onConfirm={onRetry}
         onClose={onClose}

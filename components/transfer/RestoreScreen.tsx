@@ -22,11 +22,10 @@ import { useImportFiles } from './useImportFiles';
 function describeOutcome(sources: readonly Schedule[], current: Timetable | undefined): string {
   if (sources.length === 0) return 'None of these files can be imported.';
   if (!current) return 'Each file becomes a timetable on this phone.';
-  const activeName = findFormerlyActive(sources)?.timetable.name;
-  const activation = activeName
-    ? `${activeName} becomes active, which pauses the reminders for ${current.name}.`
+  const activation = findFormerlyActive(sources)
+    ? 'Reminders switch to the one marked Active.'
     : `${current.name} stays active.`;
-  return `Each file becomes a new timetable, and nothing is replaced. ${activation}`;
+  return `Your current timetables are kept. ${activation}`;
 }
 
 /** Adds the valid ones of several files in one transaction. */
@@ -55,7 +54,7 @@ export function RestoreScreen({ files }: { files: readonly ImportedFile[] }) {
 
   return (
     <Screen>
-      <StackHeader title="Import timetables" exit="close" />
+      <StackHeader title="Import files" exit="close" />
       <FlatList
         data={files}
         contentContainerStyle={contentStyle}

@@ -24,19 +24,19 @@ export function TransferOptions() {
     <>
       <Section
         title="Share"
-        footnote={`Both send the classes of ${timetable.name}. Your own events and to-dos stay private.`}
+        footnote={`Both send the classes of ${timetable.name}. Your own events are left out.`}
       >
         <ListGroup>
           <ListRow
             icon={Share2}
             title="Share .fc file"
-            subtitle="For a friend with Termbell, with periods, course notes and class reminders"
+            subtitle="For a friend with Termbell. Includes course notes and class reminders."
             onPress={() => exportFiles('share')}
           />
           <ListRow
             icon={CalendarArrowUp}
             title="Export .ics file"
-            subtitle="For Google Calendar, Outlook and other calendar apps"
+            subtitle="For Google Calendar, Outlook and other calendar apps."
             onPress={() => exportFiles('calendar')}
           />
         </ListGroup>
@@ -49,7 +49,7 @@ export function TransferOptions() {
           <ListRow
             icon={CloudUpload}
             title="Back up to cloud drive"
-            subtitle="One file for each timetable, with everything in it"
+            subtitle="One file for each timetable, with everything in it."
             onPress={() => setIsBackupSheetOpen(true)}
           />
           <ListRow

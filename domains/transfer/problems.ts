@@ -26,11 +26,12 @@ export const PROBLEMS = {
   },
   cutOff: {
     title: 'This file is cut off or damaged',
-    message: 'It may not have finished downloading. Download it again, or ask for a new copy.',
+    message:
+      'It didn’t finish downloading, or an edit broke it. Download it again, or ask for a new copy.',
   },
   unsupportedVersion: {
     title: 'Unsupported file version',
-    message: 'This version of Termbell can’t open it. Update the app, then try again.',
+    message: 'It may come from a newer version of Termbell. Update the app, then try again.',
   },
   damagedCalendar: {
     title: 'This calendar is damaged',

@@ -87,12 +87,18 @@ function describeValue(value: unknown): string {
 }
 
 /** `issue.message` is the editor's hint for the field, or empty where the editor has none. */
+function getHint(issue: z.core.$ZodIssue, value: unknown): string {
+  // The editor picks dates from a calendar, so it has no hint for their format.
+  const isDate = issue.code === 'invalid_format' && issue.format === 'date';
+  if (isDate && !/^\d{4}-\d\d-\d\d$/.test(String(value))) return ' Write it like 2026-09-30.';
+  return issue.message ? ` ${issue.message}.` : '';
+}
+
 export function describeIssue(subject: string, row: unknown, issue: z.core.$ZodIssue): string {
   const [key] = issue.path;
   if (key === undefined) return `${subject} is damaged.`;
   const label = FIELD_LABELS[key] ?? String(key);
   const value = getField(row, key);
   if (value === undefined || value === null) return `${subject} has no ${label}.`;
-  const hint = issue.message ? ` ${issue.message}.` : '';
-  return `${subject} has an invalid ${label}${describeValue(value)}.${hint}`;
+  return `${subject} has an invalid ${label}${describeValue(value)}.${getHint(issue, value)}`;
 }

@@ -1,4 +1,4 @@
-import ICAL from 'ical.js';
+import type ICAL from 'ical.js';
 
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/core/limits';
 import { getPlace, type Place, placeFieldsSchema } from '@/domains/location/schema';
@@ -23,8 +23,7 @@ const UNTITLED = 'Untitled event';
 
 /** The values of a property in their jCal form, which ical.js has unescaped but not validated. */
 export function listRawValues(property: ICAL.Property): unknown[] {
-  const jCal: unknown[] = property.toJSON();
-  return jCal.slice(3);
+  return (property.toJSON() as unknown[]).slice(3);
 }
 
 function readRawValue(component: ICAL.Component, name: string): unknown {
@@ -34,7 +33,10 @@ function readRawValue(component: ICAL.Component, name: string): unknown {
 
 export function readText(component: ICAL.Component, name: string): string | null {
   const value = readRawValue(component, name);
-  return (typeof value === 'string' && value.trim()) || null;
+  if (typeof value !== 'string') return null;
+  // ical.js unescapes only the properties that it knows to be text, which X-WR-CALNAME is not.
+  const isEscaped = component.getFirstProperty(name)?.type === 'unknown';
+  return (isEscaped ? value.replace(/\\([\\;,])/g, '$1') : value).trim() || null;
 }
 
 export function shortenText(text: string, maxLength: number): string {
@@ -46,7 +48,7 @@ export function shortenText(text: string, maxLength: number): string {
 function readPlace(event: ICAL.Component): Place | null {
   const coordinates = readRawValue(event, 'geo');
   if (!Array.isArray(coordinates)) return null;
-  const [lat, lng]: unknown[] = coordinates;
+  const [lat, lng] = coordinates as unknown[];
   const fields = placeFieldsSchema.safeParse({ lat, lng });
   // Exporters write 0;0 for a room that has no coordinates.
   return fields.success && (lat !== 0 || lng !== 0) ? getPlace(fields.data) : null;

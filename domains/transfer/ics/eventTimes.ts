@@ -42,7 +42,7 @@ export function readEventTimes(
 }
 
 /** A floating `time` is in the zone of `start`, the DTSTART of its event. */
-export function toPhoneTime(time: EventTime, start: EventTime = time): WallTime {
+export function toPhoneTime(time: EventTime, start = time): WallTime {
   if (time.isDate) return time.wallTime;
   return (time.convert ?? start.convert ?? convertFloating)(time.wallTime);
 }

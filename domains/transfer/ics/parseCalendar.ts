@@ -25,14 +25,21 @@ function unfoldLines(bytes: Uint8Array): Uint8Array {
   return unfolded.subarray(0, length + bytes.length - start);
 }
 
+function parseComponent(text: string): ICAL.Component {
+  try {
+    return ICAL.Component.fromString(text);
+  } catch (cause) {
+    throw new InvalidFileError(PROBLEMS.damagedCalendar, { cause });
+  }
+}
+
 /** Joins the file's VCALENDARs, since it may have several. Throws `InvalidFileError`. */
 export function parseCalendar(bytes: Uint8Array): ICAL.Component {
   const text = decodeText(unfoldLines(bytes)).trim();
   if (!/END:VCALENDAR$/i.test(text.slice(-20))) throw new InvalidFileError(PROBLEMS.cutOff);
   const body = text.replace(/^(BEGIN|END):VCALENDAR[ \t]*$/gim, '');
-  try {
-    return ICAL.Component.fromString(`BEGIN:VCALENDAR\n${body}\nEND:VCALENDAR`);
-  } catch (cause) {
-    throw new InvalidFileError(PROBLEMS.damagedCalendar, { cause });
-  }
+  const calendar = parseComponent(`BEGIN:VCALENDAR\n${body}\nEND:VCALENDAR`);
+  // ical.js lets a stray END close the calendar, and then returns a list of components.
+  if (calendar.name !== 'vcalendar') throw new InvalidFileError(PROBLEMS.damagedCalendar);
+  return calendar;
 }

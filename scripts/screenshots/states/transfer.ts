@@ -26,6 +26,15 @@ function createImportState(name: string, ...filePaths: string[]): ScreenState {
   return { name, ...SETTINGS, steps: (page) => importFiles(page, ...filePaths) };
 }
 
+function createImportedWeekState(name: string, filePath: string): ScreenState {
+  async function steps(page: Page) {
+    await importFiles(page, filePath);
+    await page.getByRole('button', { name: 'Add timetable' }).click();
+    await page.waitForURL(/\/week/);
+  }
+  return { name, route: '/', steps };
+}
+
 export const states: ScreenState[] = [
   { name: 'settings', ...SETTINGS },
   {
@@ -54,4 +63,8 @@ export const states: ScreenState[] = [
   createImportState('import-mistake', 'test/fixtures/fc/session-exceeds-periods.fc'),
   createImportState('import-several', TYPICAL, EDGE_CASES, TRUNCATED),
   createImportState('import-several-invalid', VERSION_9, TRUNCATED),
+  createImportedWeekState('imported-typical', TYPICAL),
+  createImportedWeekState('imported-edge-cases', EDGE_CASES),
+  createImportedWeekState('imported-large', 'dev/samples/large.fc'),
+  createImportedWeekState('imported-calendar', CALENDAR),
 ];

@@ -106,6 +106,10 @@ describe('an invalid file', () => {
       'The course “Math” has an invalid colour (“blue”). Use a colour such as #3B82F6.',
       (file) => (file.courses[0].color = 'blue'),
     ],
+    [
+      'The timetable has an invalid term start (“07/09/2026”). Write it like 2026-09-30.',
+      (file) => (file.timetable.termStart = '07/09/2026'),
+    ],
     ['Course 2 has no name.', (file) => delete file.courses[1].name],
     ['Course 1 is damaged.', (file) => (file.courses[0] = 7)],
     [

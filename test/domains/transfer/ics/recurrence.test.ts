@@ -44,7 +44,7 @@ describe('a rule', () => {
   });
 
   test('that gives over 100,000 dates is refused', () => {
-    const { problem } = parseEvents(...Array(140).fill(buildSeries('RRULE:FREQ=DAILY')));
+    const { problem } = parseEvents(...Array(1000).fill(buildSeries('RRULE:FREQ=WEEKLY')));
     expect(problem.message).toMatch(/^A calendar can have at most 100,000 dates/);
   });
 });
