@@ -51,6 +51,10 @@ function wrapIfFitting(text: string | null | undefined, box: TextBox): string[] 
 }
 
 function endWithEllipsis(line: string, width: number): string {
+  const withoutLastWord = line.slice(0, Math.max(0, line.lastIndexOf(' ')));
+  if (withoutLastWord && measureText(line + ELLIPSIS) > width)
+    return endWithEllipsis(withoutLastWord, width);
+
   let kept = '';
   for (const glyph of line) {
     if (kept && measureText(kept + glyph + ELLIPSIS) > width) break;

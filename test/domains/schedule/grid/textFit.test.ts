@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { fitBlockText, fitSidewaysText } from '@/domains/schedule/grid/blockText';
-import { fitName, fitRoom } from '@/domains/schedule/grid/textFit';
+import { fitName, fitRoom, fitTitle } from '@/domains/schedule/grid/textFit';
 import { measureText } from '@/domains/schedule/grid/textWidth';
 
 import { layOutPage } from './layOutPage';
@@ -50,6 +50,10 @@ test.each([
   ['Hauptgebäude, Hörsaal 1.204 (Eingang Süd)', '1.204'],
 ])('a narrow block shows the room "%s" as "%s"', (room, expected) => {
   expect(fitRoom(room, { width: 3.5, lineCount: 1 })).toEqual([expected]);
+});
+
+test('a title is cut at the end of a word', () => {
+  expect(fitTitle('Hand in the essay', { width: 5.5, lineCount: 1 })).toEqual(['Hand in…']);
 });
 
 describe('fitBlockText', () => {
