@@ -12,7 +12,8 @@ export function postToApp(message: MapPageMessage): void {
 
 export function listenForScenes(listener: (scene: MapScene) => void): void {
   const handleMessage = (event: Event) => {
-    if ('data' in event && typeof event.data === 'string') listener(JSON.parse(event.data));
+    if ('data' in event && typeof event.data === 'string')
+      listener(JSON.parse(event.data) as MapScene);
   };
   // iOS dispatches the app's messages on window and Android on document.
   window.addEventListener('message', handleMessage);

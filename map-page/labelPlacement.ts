@@ -14,13 +14,13 @@ export type Segment = [Point, Point];
 
 /** The least distance between a label and anything else, in pixels. */
 const MARGIN = 4;
-/** The distances between a pin and its label that are tried, in pixels. */
-const LABEL_GAPS = [6, 26, 54, 90];
+/** Distances from a pin to its label, in pixels: too short for another label to lie between. */
+const LABEL_GAPS = [6, 20, 38];
 const MARKER_CLEARANCE = 20;
 /** The extra distance from its pin that a label accepts to avoid a flaw, in pixels. */
-const PENALTY = 30;
+const PENALTY = 35;
 const WALK_FRACTIONS = [0.5, 0.42, 0.58, 0.33, 0.67, 0.25, 0.75];
-const COST_LIMITS = [10, 30, 60, Infinity];
+const COST_LIMITS = [10, 40, Infinity];
 /** Bounds the backtracking, whose worst case is exponential. */
 const MAX_STEP_COUNT = 300;
 

@@ -13,8 +13,6 @@ let worldData: WorldData | undefined;
 
 /** Parses on first use, which the campus view never reaches. */
 export function getWorldData(): WorldData {
-  const data: WorldData =
-    worldData ?? JSON.parse(document.getElementById('world-data')?.textContent ?? '');
-  worldData = data;
-  return data;
+  worldData ??= JSON.parse(document.getElementById('world-data')?.textContent ?? '') as WorldData;
+  return worldData;
 }

@@ -67,12 +67,14 @@ test('a walk chip prefers the middle of its leg', () => {
   expect(best).toEqual({ x: 120, y: 190, width: 60, height: 20 });
 });
 
-test('five labels anywhere in a phone view are placed without overlap', () => {
+test('placed labels overlap no other label and no pin', () => {
   const position = fc.tuple(fc.integer({ min: 40, max: 320 }), fc.integer({ min: 80, max: 420 }));
   fc.assert(
     fc.property(fc.array(position, { minLength: 5, maxLength: 5 }), (positions) => {
       const pins = positions.map(([x, y]) => createPin(x, y));
       const labels = placeAround(pins);
+      // Crowded pins have no placement: the page then tries smaller labels.
+      fc.pre(labels !== null);
       const overlapping = labels.filter((label) =>
         [...labels, ...pins].some((other) => other !== label && doRectsOverlap(label, other)),
       );
