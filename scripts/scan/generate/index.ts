@@ -21,12 +21,12 @@ const SHADOW =
 
 function renderDocument({ plan, html, width }: Layout, isPhoto: boolean, random: Random): string {
   const tilt = `perspective(2500px) rotate(${random.getInteger(-30, 30) / 10}deg) rotateX(${random.getInteger(-8, 8)}deg) rotateY(${random.getInteger(-6, 6)}deg)`;
-  const styles = html.match(/<style>[^]*<\/style>/)?.[0] ?? '';
-  return `<!doctype html><html lang="${plan.language.locale}">${styles}
+
+  return `<!doctype html><html lang="${plan.language.locale}">
     <body style="margin:0;position:relative;width:${width}px;padding:${MARGIN}px;background:${plan.theme.background};
       color:${plan.theme.text};font:16px ${random.pickOne(['sans-serif', 'serif', 'Liberation Sans'])}">
     <main style="${isPhoto ? `transform:${tilt};filter:blur(.5px)` : ''}"><h2>Semester 1, 2026</h2>
-    ${html.replace(styles, '')}${random.getChance(0.5) ? FOOTER : ''}</main>${isPhoto ? SHADOW : ''}`;
+    ${html}${random.getChance(0.5) ? FOOTER : ''}</main>${isPhoto ? SHADOW : ''}`;
 }
 
 function listExpectedSessions({ plan, printsNumbers, printsTimes }: Layout) {

@@ -45,7 +45,7 @@ function planDays(random: Random, locale: string): Plan['days'] {
   });
   const weekdays = random.pickOne(['12345', '12345', '123456', '1234567', '7123456']);
   const [isUppercase, hasDates] = [random.getChance(0.3), random.getChance(0.3)];
-  return [...weekdays].map(Number).map((weekday, index) => {
+  return Array.from(weekdays, Number).map((weekday, index) => {
     const name = format.format(Date.UTC(2024, 0, weekday));
     return {
       weekday,
@@ -85,6 +85,7 @@ export function planTimetable(random: Random, stepMinutes: number | null): Plan 
   });
   const days = planDays(random, language.locale);
   const palette = random.pickOne(PALETTES);
+  // n: name, r: room, t: teacher, w: weeks.
   const fieldOrder = random.pickOne(['n', 'nr', 'nr', 'ntr', 'nrt', 'nt', 'rn', 'nrw']);
   const courses = language.courses.split('|').map((name, index) => {
     const fields: Record<string, string> = {
@@ -96,7 +97,7 @@ export function planTimetable(random: Random, stepMinutes: number | null): Plan 
     const color = palette[index % palette.length] ?? '';
     return {
       name,
-      rows: [...fieldOrder].map((key) => fields[key] ?? ''),
+      rows: Array.from(fieldOrder, (key) => fields[key] ?? ''),
       color,
       textColor: /^#[d-f]/.test(color) ? '#111' : '#fff',
     };

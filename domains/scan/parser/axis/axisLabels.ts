@@ -6,7 +6,7 @@ const ROMAN_NUMERALS = ['I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX', 
 const CHINESE_DIGITS = '一二三四五六七八九';
 
 const PERIOD_WORDS =
-  /period[oe]?|lesson|lecture|hour|hora|slot|block|class|stunde|std|uur|tiet|tiết|jam(?: ke)?|ders|aula|ora|第|大?[节節]|時限目?|時間目|[时時]限|限目?|교시|講時?|校時|^[pl](?=[ .-]?\d)/gi;
+  /period[oe]?|lesson|lecture|hour|hora|slot|block|class|stunde|std|uur|tiet|tiết|jam(?: ke)?|ders|aula|ora|第|大?[节節]|時限目?|時間目|[时時]限|限目?|교시|講時?|校時|^[a-z](?=[ .-]?\d)/gi;
 const NUMBER_OR_RANGE = /^(\d{1,2})(?:st|nd|rd|th|[ºª°])?(?: ?[-~,、/.] ?(\d{1,2}))?$/i;
 
 /** The label of one period, or of a group of periods such as "1-2". */

@@ -2,7 +2,6 @@ import type { Slot } from '../axis/slots';
 import { findClockTimes } from '../clockTimes';
 import { hasNameLine } from '../fields/rows';
 import { getColorDistance } from '../picture/sheet';
-
 import { containsPosition, getCenter, getLength, getOverlap } from '../span';
 import { isSameColor, mergeSegments, SIMILAR_COLOR_DISTANCE, type Segment } from './segments';
 import type { TableStyle } from './tableStyle';
@@ -60,6 +59,12 @@ function isOneParagraph(first: Segment, next: Segment): boolean {
   );
 }
 
+/** Whether the edge between two segments of similar color is a mark inside a cell. */
+function isInnerMark(first: Segment, next: Segment, style: TableStyle, isFilled: boolean): boolean {
+  if (!first.endEdge?.reachesSide || isStruckThrough(first, next)) return true;
+  return !isFilled && first.endEdge.strength < style.rulingStrength * MAX_FAINT_RATIO;
+}
+
 function isSameBlock(
   first: Segment,
   next: Segment,
@@ -72,23 +77,18 @@ function isSameBlock(
   const colorDistance = Math.min(getColorDistance(first.fill, next.fill), strength);
   if (colorDistance > SIMILAR_COLOR_DISTANCE) return false;
   const isFilled = style.isBlockFill(first.fill) && style.isBlockFill(next.fill);
-  if (isStruckThrough(first, next) || !first.endEdge?.reachesSide) return true;
-  if (!isFilled && strength < style.rulingStrength * MAX_FAINT_RATIO) return true;
+  if (isInnerMark(first, next, style, isFilled)) return true;
+
+  // A ruling between two periods is a border, unless it shows through a colored block.
+  const isInside = isInsidePeriod(periods, first.along.end);
+  if (!isFilled && !isInside) return false;
 
   const hasOneName = !hasNameLine(first.lines) || !hasNameLine(next.lines);
-  const isContinued = hasOneName || isOneParagraph(first, next);
-  if (isFilled && isContinued && hasTimeRange(first) && !hasTimeRange(next)) return true;
   const isFaint = strength < (first.startEdge?.strength ?? 0) * MAX_FAINT_RATIO;
-  if (
-    isFaint &&
-    isOneParagraph(first, next) &&
-    (isFilled || isInsidePeriod(periods, first.along.end))
-  )
-    return true;
-  if (!isSameColor(first.fill, next.fill)) return false;
-
-  if (isInsidePeriod(periods, first.along.end)) return hasOneName || isFaint;
-  return isFilled && hasOneName;
+  const followsTimes = isFilled && hasTimeRange(first) && !hasTimeRange(next);
+  if (isOneParagraph(first, next) && (isFaint || followsTimes)) return true;
+  const hasSameFill = isSameColor(first.fill, next.fill);
+  return hasOneName ? hasSameFill || followsTimes : hasSameFill && isFaint && isInside;
 }
 
 /**

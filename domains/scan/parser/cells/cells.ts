@@ -9,7 +9,7 @@ import type { DayBand } from '../weekdays/dayBands';
 import { mergeBlocks } from './blocks';
 import { findDayBlocks } from './dayBlocks';
 import { cutSegments, type Segment } from './segments';
-import { splitBySlot, splitParagraphs } from './splitCells';
+import { listParagraphs, splitBySlot, splitParagraphs } from './splitCells';
 import { measureTableStyle, type TableStyle } from './tableStyle';
 
 const MIN_COLORED_SHARE = 0.7;
@@ -115,7 +115,9 @@ export function findCells(sheet: Sheet, bands: readonly DayBand[], axis: TimeAxi
     style,
     headerLimit,
     textHeight: sheet.textHeight,
-    usualLineCount: getMedian(bodyBlocks.map(({ lines }) => lines.length)),
+    usualLineCount: getMedian(
+      bodyBlocks.map((block) => Math.max(...listParagraphs(block).map(({ length }) => length))),
+    ),
     hasColoredBlocks:
       getShare(bodyBlocks, ({ fill }) => !style.isBackground(fill)) >= MIN_COLORED_SHARE,
     hasRulings:

@@ -11,8 +11,19 @@ const BORDER_TOLERANCE = 0.5;
 /** In border tolerances. */
 const MAX_TOP_PADDING = 4;
 
+function getSpan(lines: readonly Line[]): Span {
+  return uniteSpans(lines.map(({ along }) => along));
+}
+
+export function listParagraphs(segment: Segment): Line[][] {
+  return groupRuns(
+    sortBy(segment.lines, ({ along }) => along.start),
+    (_, line, run) => getOverlap(getSpan(run), line.along) > -MIN_PARAGRAPH_GAP * line.box.height,
+  );
+}
+
 function findNearestSlot(slots: readonly Slot[], lines: readonly Line[]): Slot | undefined {
-  const center = getCenter(uniteSpans(lines.map(({ along }) => along)));
+  const center = getCenter(getSpan(lines));
   return findBest(slots, ({ along }) =>
     containsPosition(along, center) ? 0 : -Math.abs(getCenter(along) - center),
   );
@@ -79,11 +90,7 @@ export function splitParagraphs(
   borders: readonly number[],
   usualLineCount: number,
 ): Segment[] {
-  const getSpan = (lines: readonly Line[]) => uniteSpans(lines.map(({ along }) => along));
-  const paragraphs = groupRuns(
-    sortBy(segment.lines, ({ along }) => along.start),
-    (_, line, run) => getOverlap(getSpan(run), line.along) > -MIN_PARAGRAPH_GAP * line.box.height,
-  );
+  const paragraphs = listParagraphs(segment);
   const minLineCount = Math.max(Math.min(usualLineCount, 2), usualLineCount - 1);
   const isWholeCell = (lines: Line[]) => lines.length >= minLineCount && hasNameLine(lines);
   if (paragraphs.length < 2 || !paragraphs.every(isWholeCell)) return [segment];

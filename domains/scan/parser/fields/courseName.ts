@@ -72,7 +72,7 @@ export function findNameRow(rows: readonly Row[], usualIndex: number | null): Ro
   const isTitle =
     tallest.box.height >= first.box.height * TITLE_HEIGHT_RATIO &&
     getLetterWidth(tallest) >= getLetterWidth(first) * TITLE_WIDTH_RATIO;
-  return isTitle ? tallest : first;
+  return isTitle && !endsWithConnector(first.text) ? tallest : first;
 }
 
 function hasSameStyle(first: Row, next: Row, context: NameContext): boolean {

@@ -1,5 +1,5 @@
 import type { TimeAxis } from '../axis/slots';
-import { getShare } from '../collections';
+import { getMedian, getShare } from '../collections';
 import type { Row } from '../fields/rows';
 import {
   ALPHABET_RANGES,
@@ -14,6 +14,8 @@ import type { Session } from './sessions';
 
 const BASE_CONFIDENCE = 0.97;
 const FRIDAY = 5;
+/** A cell with this many times the usual rows, plus one, may hold two classes. */
+const CROWDED_ROW_RATIO = 2;
 const MAX_CJK_ASPECT_RATIO = 1.6;
 const MAX_MISALIGNMENT = 0.6;
 const MAX_SESSION_MINUTES = 5 * 60;
@@ -39,6 +41,10 @@ interface Doubt {
 
 function isMisplaced({ misalignment, hasOwnTimes }: Session): boolean {
   return misalignment > MAX_MISALIGNMENT && !hasOwnTimes;
+}
+
+function countRows({ text }: Session): number {
+  return text.split('\n').length;
 }
 
 function hasOneLetter({ name }: Session): boolean {
@@ -76,7 +82,7 @@ const DOUBTS: Record<string, Doubt> = {
     applies: ({ axis, session }) => axis?.kind === 'unlabeled' && !session.hasOwnTimes,
   },
   noOutline: {
-    factor: 0.7,
+    factor: 0.66,
     applies: ({ session }) => !session.cell.isOutlined && !session.hasOwnTimes,
   },
   noFill: { factor: 0.64, applies: ({ session }) => session.cell.lacksUsualFill },
@@ -89,6 +95,11 @@ const DOUBTS: Record<string, Doubt> = {
     factor: 0.6,
     applies: ({ session: { start, end, hasOwnTimes } }) =>
       !hasOwnTimes && start !== null && end !== null && end - start > MAX_SESSION_MINUTES,
+  },
+  crowdedCell: {
+    factor: 0.58,
+    applies: ({ session, sessions }) =>
+      countRows(session) >= getMedian(sessions.map(countRows)) * CROWDED_ROW_RATIO + 1,
   },
   ambiguousName: { factor: 0.58, applies: ({ session }) => session.name.isAmbiguous },
   truncatedName: { factor: 0.55, applies: ({ session }) => /\.\.|…/.test(session.name.text) },

@@ -1,7 +1,6 @@
 import { MINUTES_PER_DAY, toClockTime } from '@/core/dates';
 
 import type { Slot, TimeAxis } from '../axis/slots';
-
 import type { Cell } from '../cells/cells';
 import { isBreak } from '../fields/vocabulary';
 import { containsPosition, getCenter } from '../span';

@@ -36,6 +36,7 @@ function applyCellTimes(
 
 /** Whether two cells print the same, apart from the letters that recognition loses or misreads. */
 function hasSameText(first: Session, second: Session): boolean {
+  if (foldText(first.text) === foldText(second.text)) return true;
   const [shorter = '', longer = ''] = sortBy(
     [first, second].map(({ name }) => foldText(name.text)),
     ({ length }) => length,
