@@ -9,7 +9,6 @@ import { CourseRow } from './CourseRow';
 
 interface CourseListProps {
   summaries: readonly CourseSummary[];
-  query?: string;
   showsTimetable?: boolean;
   header?: ReactElement | null;
   emptyState: ReactElement;
@@ -17,7 +16,7 @@ interface CourseListProps {
 
 export function CourseList({
   summaries,
-  query,
+
   showsTimetable,
   header,
   emptyState,
@@ -26,12 +25,10 @@ export function CourseList({
     <FlatList
       data={summaries}
       keyExtractor={({ course }) => course.id}
-      renderItem={({ item }) => (
-        <CourseRow summary={item} query={query} showsTimetable={showsTimetable} />
-      )}
+      renderItem={({ item }) => <CourseRow summary={item} showsTimetable={showsTimetable} />}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
-      // Each mounted row is drawn again on every keystroke of a search.
+      // The text of each mounted row is drawn again on every keystroke of a search.
       windowSize={3}
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"

@@ -23,15 +23,13 @@ import { HighlightedText } from './HighlightedText';
 
 interface CourseRowProps {
   summary: CourseSummary;
-  /** The text to highlight. */
-  query?: string;
   showsTimetable?: boolean;
 }
 
 /** A card in a list of courses. It opens Course Detail. */
 export const CourseRow = memo(function CourseRow({
   summary,
-  query = '',
+
   showsTimetable,
 }: CourseRowProps) {
   const { course, schedule, sessions, classrooms, instructors } = summary;
@@ -62,10 +60,8 @@ export const CourseRow = memo(function CourseRow({
       >
         {!isLargeText && <IconTile icon={COURSE_ICONS[course.icon]} color={course.color} />}
         <View style={styles.text}>
-          <HighlightedText text={course.name} query={query} font="semibold" />
-          {details ? (
-            <HighlightedText text={details} query={query} variant="caption" tone="muted" />
-          ) : null}
+          <HighlightedText text={course.name} font="semibold" />
+          {details ? <HighlightedText text={details} variant="caption" tone="muted" /> : null}
           {times ? (
             <Text variant="caption" tone="muted" numberOfLines={2}>
               {times}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CourseList } from '@/components/course/CourseList';
+import { HighlightContext } from '@/components/course/HighlightedText';
 import { NoCoursesState } from '@/components/course/NoCoursesState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SectionTitle } from '@/components/ui/Section';
@@ -46,17 +47,16 @@ export function CourseSearch() {
   );
 
   return (
-    <>
+    <HighlightContext value={query}>
       <SearchBar query={text} onChange={setText} />
       <CourseList
         summaries={results}
-        query={query}
         showsTimetable={includesInactive}
         header={header}
         // The wrapper keeps the message at the top, clear of the keyboard.
         emptyState={<View>{emptyState}</View>}
       />
-    </>
+    </HighlightContext>
   );
 }
 

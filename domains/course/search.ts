@@ -15,11 +15,11 @@ export interface CourseSummary {
   /** Those of the course and of its sessions, each once. */
   classrooms: string[];
   instructors: string[];
-  /** Folded text. Line breaks separate the values, so that no match spans two of them. */
+  /** Folded text. A line break precedes each listed value, so that no match spans two. */
   searchKeys: { name: string; classrooms: string; others: string };
 }
 
-/** "room 204" also finds a classroom that was entered as "204". */
+/** "room 204" also finds a classroom that starts with "204". */
 const ROOM_PREFIX = /^room /;
 
 function listDistinct(values: (string | null)[]): string[] {
@@ -27,7 +27,7 @@ function listDistinct(values: (string | null)[]): string[] {
 }
 
 function createSearchKey(values: string[]): string {
-  return values.map(foldText).join('\n');
+  return values.map((value) => `\n${foldText(value)}`).join('');
 }
 
 function summarizeCourse(schedule: Schedule, course: Course, sessions: Session[]): CourseSummary {
@@ -64,13 +64,14 @@ export const listCourseSummaries = memoizeByIdentity((schedule: Schedule): Cours
 /** Matches in the name come first. A blank query lists every course. */
 export function searchCourses(schedules: readonly Schedule[], query: string): CourseSummary[] {
   const key = foldText(query).trim();
-  const classroomKey = key.replace(ROOM_PREFIX, '');
+  const classroomKey = key.replace(ROOM_PREFIX, '\n');
   const summaries = schedules.flatMap(listCourseSummaries);
   return [
     ...summaries.filter(({ searchKeys }) => searchKeys.name.includes(key)),
     ...summaries.filter(
       ({ searchKeys: { name, classrooms, others } }) =>
-        !name.includes(key) && (classrooms.includes(classroomKey) || others.includes(key)),
+        !name.includes(key) &&
+        (classrooms.includes(key) || classrooms.includes(classroomKey) || others.includes(key)),
     ),
   ];
 }

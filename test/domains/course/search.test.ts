@@ -27,6 +27,7 @@ test.each([
   ['covers the instructor of a session', 'weiss', ['Physics']],
   ['covers the short name', 'ma101', ['Math']],
   ['finds a room that was entered without the word', 'room 204', ['Math', 'Physics']],
+  ['does not take Lab 3 for room 3', 'room 3', []],
   ['lists matches in the name first', 'math', ['Math', 'Économie 100% _pratique_']],
   ['matches no text across two rooms', '204 lab', []],
   [
