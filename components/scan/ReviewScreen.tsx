@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { router } from 'expo-router';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { type Dispatch, type ReactNode, type SetStateAction, useMemo, useState } from 'react';
 
@@ -7,7 +7,6 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { StackHeader } from '@/components/ui/Headers';
 import { IconButton } from '@/components/ui/IconButton';
-import { RESET_TO_WEEK } from '@/components/ui/navigation';
 import { Screen, ScreenFooter } from '@/components/ui/Screen';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { useServices } from '@/core/services/context';
@@ -39,7 +38,6 @@ interface ReviewScreenProps {
 export function ReviewScreen({ onSetUpTimetable, destinationField, ...props }: ReviewScreenProps) {
   const { image, table } = props;
   const { generateId } = useServices();
-  const navigation = useNavigation();
   const { saveEdit } = useSave();
   const [openSheet, setOpenSheet] = useState<OpenDraftSheet | null>(null);
   const [showsPicture, setShowsPicture] = useState(false);
@@ -60,7 +58,7 @@ export function ReviewScreen({ onSetUpTimetable, destinationField, ...props }: R
     const options = { message: describeAddition(schedule, next), canUndo: true };
     if (!saveEdit(schedule.timetable.id, () => next, options)) return;
     setScheduleBeforeSave(schedule);
-    guard.leave(() => navigation.dispatch(RESET_TO_WEEK));
+    guard.leave(() => router.dismissTo('/week'));
   }
 
   return (

@@ -1,10 +1,9 @@
-import { useNavigation } from 'expo-router';
+import { router } from 'expo-router';
 import { type PropsWithChildren, useEffect, useState } from 'react';
 
 import { useSave } from '@/components/schedule/useSave';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { ListGroup } from '@/components/ui/ListGroup';
-import { RESET_TO_WEEK } from '@/components/ui/navigation';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { useScheduleStore } from '@/domains/schedule/hooks';
@@ -31,7 +30,6 @@ interface SetupScreenProps extends PropsWithChildren {
 export function SetupScreen(props: SetupScreenProps) {
   const { title, submitLabel, form, hasOtherChanges = false, buildSchedule, children } = props;
   const store = useScheduleStore();
-  const navigation = useNavigation();
   const { reportWrite } = useSave();
   const guard = useLeaveGuard(form.isDirty || hasOtherChanges, props.onBack);
   // Read once, since saving replaces the active timetable while this screen is still visible.
@@ -41,8 +39,8 @@ export function SetupScreen(props: SetupScreenProps) {
 
   // The navigator accepts the tabs only from the render after the first timetable is stored.
   useEffect(() => {
-    if (isReadyForWeek) navigation.dispatch(RESET_TO_WEEK);
-  }, [isReadyForWeek, navigation]);
+    if (isReadyForWeek) router.dismissTo('/week');
+  }, [isReadyForWeek]);
 
   function saveTimetable(settings: TermSettings) {
     if (props.issue) return;

@@ -28,6 +28,13 @@ async function openSetupFromOnboarding(tableOptions = {}, appOptions = {}) {
   return app;
 }
 
+async function openSetupFromTab() {
+  const app = await openReview();
+  fireEvent.press(screen.getByRole('radio', { name: 'A new timetable' }));
+  await pressButton('Confirm');
+  return app;
+}
+
 describe('into the active timetable', () => {
   it('acceptance check 3: the drafts become courses in the correct cells', async () => {
     const app = await openReview();
@@ -104,13 +111,21 @@ describe('into a new timetable', () => {
   });
 
   it('creates it beside the active timetable', async () => {
-    const app = await openReview();
-    fireEvent.press(screen.getByRole('radio', { name: 'A new timetable' }));
-    await pressButton('Confirm');
+    const app = await openSetupFromTab();
     await pressButton('Create timetable');
     const { schedule, timetables } = await readStoredState(app);
     expect(timetables).toHaveLength(2);
     expect(schedule.timetable.id).not.toBe('autumn');
+  });
+
+  it.each([
+    ['Onboarding', openSetupFromOnboarding],
+    ['a tab', openSetupFromTab],
+  ])('from %s leads to Week with no screen under it', async (_, openSetup) => {
+    const app = await openSetup();
+    await pressButton('Create timetable');
+    expect(app.getPathname()).toBe('/week');
+    expect(router.canDismiss()).toBe(false);
   });
 
   it('returns to the review from Timetable Setup', async () => {

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { encode } from 'fast-png';
 
 import { openDatabase } from '@/core/database/open';
 import { createScheduleStore } from '@/domains/schedule/store';
+import { encodeBitmap } from '@/test/builders/scanCanvas';
 import { buildScanInput, type TableOptions } from '@/test/builders/scanTable';
 import { buildSchedule } from '@/test/builders/schedule';
 import { advanceTimers, renderApp } from '@/test/support/renderApp';
@@ -38,7 +38,7 @@ export async function openScan(scheduleOptions = {}, appOptions = {}) {
 export function preparePicture(app, options: Partial<TableOptions> = {}) {
   const { page, bitmap } = buildScanInput({ cells: CELLS, ...options });
   app.textRecognizer.setLines(page.lines);
-  return { width: page.width, height: page.height, pngBytes: encode({ ...bitmap, channels: 3 }) };
+  return { width: page.width, height: page.height, pngBytes: encodeBitmap(bitmap) };
 }
 
 export async function scanTable(app, options: Partial<TableOptions> = {}) {
