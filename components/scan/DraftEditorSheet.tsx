@@ -58,7 +58,8 @@ export function DraftEditorSheet(props: DraftEditorSheetProps) {
           <Banner
             tone="danger"
             title={placement.message}
-            message="Complete this class or drop it before you confirm."
+            message="Complete it below before you confirm."
+            action={{ label: 'Drop it instead', onPress: onDrop }}
           />
         )}
         {draft.box && (

@@ -42,6 +42,18 @@ export function DraftFields({ control, schedule, courseDraftCount }: DraftFields
             />
           </ListGroup>
         )}
+      </View>
+      <Section title="When">
+        <SessionCard
+          schedule={schedule}
+          session={session.value}
+          number={1}
+          overlaps={[]}
+          onChange={session.onChange}
+          onRemove={null}
+        />
+      </Section>
+      <Section title="Details">
         <FormTextField
           control={control}
           name="classroom"
@@ -60,16 +72,6 @@ export function DraftFields({ control, schedule, courseDraftCount }: DraftFields
           icon={User}
           autoCapitalize="words"
           autoCorrect={false}
-        />
-      </View>
-      <Section title="When">
-        <SessionCard
-          schedule={schedule}
-          session={session.value}
-          number={1}
-          overlaps={[]}
-          onChange={session.onChange}
-          onRemove={null}
         />
       </Section>
     </>

@@ -41,6 +41,7 @@ export function MergeSheet({ draft, drafts, storedCourses, onMerge, onClose }: M
             {joinableDrafts.map((target) => (
               <ListRow
                 key={target.id}
+                hasChevron={false}
                 title={getDisplayName(target)}
                 subtitle={describeDraftTime(target, formatter)}
                 onPress={() => onMerge(joinDrafts(drafts, draft, target), 'Merged into one class')}
@@ -55,6 +56,7 @@ export function MergeSheet({ draft, drafts, storedCourses, onMerge, onClose }: M
             {courseNames.map((name) => (
               <ListRow
                 key={name}
+                hasChevron={false}
                 title={name}
                 onPress={() => onMerge(renameCourse(drafts, draft, name), `Merged into ${name}`)}
               />

@@ -38,8 +38,8 @@ export function ReviewNotes({ entries, schedule }: ReviewNotesProps) {
       )}
       {ownTimesCount > 0 && (
         <Banner
-          title={`${formatCount(ownTimesCount, 'class time')} outside the periods`}
-          message="The times in the picture will be kept as exact times."
+          title={`The periods don’t fit ${formatCount(ownTimesCount, 'class time')}`}
+          message="The picture’s own start and end times will be used."
         />
       )}
     </>

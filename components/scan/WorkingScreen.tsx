@@ -37,7 +37,7 @@ export function WorkingScreen({ stage, image, onCancel }: WorkingScreenProps) {
           </Text>
           <ProgressBar label="Scanning" progress={stageNumber / (SCAN_STAGES.length + 1)} />
           <Text variant="caption" tone="muted">
-            {`Step ${stageNumber} of ${SCAN_STAGES.length}. You can check everything before it’s saved.`}
+            {`Step ${stageNumber} of ${SCAN_STAGES.length}. Nothing is saved until you confirm.`}
           </Text>
         </Card>
       </ScreenScrollView>

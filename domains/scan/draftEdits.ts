@@ -7,6 +7,7 @@ import { type ClassDraft, type DraftTiming, getCourseKey } from './drafts';
 import { getSimilarity } from './parser/text';
 
 const MAX_MERGE_CANDIDATE_COUNT = 30;
+const MAX_JOINED_BREAK_MINUTES = 60;
 
 /** Gives `name` to every session of `course`. The name of another course merges the two. */
 export function renameCourse(
@@ -18,10 +19,26 @@ export function renameCourse(
   return drafts.map((draft) => (getCourseKey(draft) === key ? { ...draft, name } : draft));
 }
 
-/** The other drafts of the same day that `joinDrafts` accepts. */
+function areAdjacent(first: DraftTiming | null, second: DraftTiming | null): boolean {
+  if (first?.kind === 'times' && second?.kind === 'times') {
+    const gap = Math.max(
+      first.startMinute - second.endMinute,
+      second.startMinute - first.endMinute,
+    );
+    return gap <= MAX_JOINED_BREAK_MINUTES;
+  }
+  return (
+    first?.kind === 'periods' &&
+    second?.kind === 'periods' &&
+    first.startPeriod <= second.startPeriod + second.periodCount &&
+    second.startPeriod <= first.startPeriod + first.periodCount
+  );
+}
+
+/** The drafts that overlap `draft`, or come just before or after it. */
 export function listJoinableDrafts(drafts: readonly ClassDraft[], draft: ClassDraft): ClassDraft[] {
   return removeById(drafts, draft.id).filter(
-    ({ weekday, timing }) => weekday === draft.weekday && timing?.kind === draft.timing?.kind,
+    ({ weekday, timing }) => weekday === draft.weekday && areAdjacent(timing, draft.timing),
   );
 }
 

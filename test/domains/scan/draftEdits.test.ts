@@ -1,4 +1,4 @@
-import { joinDrafts, listOtherCourseNames } from '@/domains/scan/draftEdits';
+import { joinDrafts, listJoinableDrafts, listOtherCourseNames } from '@/domains/scan/draftEdits';
 import { applyFormValues, createFormValues } from '@/domains/scan/draftForm';
 import { buildDraft } from '@/test/builders/scanDrafts';
 import { buildSchedule } from '@/test/builders/schedule';
@@ -28,6 +28,16 @@ describe('joinDrafts', () => {
   ])('unites the weeks %j and %j', (source, target, expected) => {
     expect(joinTwo({ weeks: source }, { weeks: target })[0].weeks).toEqual(expected);
   });
+});
+
+it('offers to join only the adjacent drafts of the same day', () => {
+  const drafts = [
+    buildDraft(),
+    buildDraft({ name: 'Next', timing: { kind: 'times', startMinute: 600, endMinute: 650 } }),
+    buildDraft({ name: 'Later', timing: { kind: 'times', startMinute: 840, endMinute: 890 } }),
+    buildDraft({ name: 'Friday', weekday: 5 }),
+  ];
+  expect(listJoinableDrafts(drafts, drafts[0])).toMatchObject([{ name: 'Next' }]);
 });
 
 it('lists the most similar course name first', () => {
