@@ -87,6 +87,6 @@ export const rowStyles = StyleSheet.create({
 const styles = StyleSheet.create({
   text: { flex: 1, gap: SPACING.xxs },
   titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   value: { maxWidth: '45%', textAlign: 'right' },
 });
