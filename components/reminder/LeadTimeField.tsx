@@ -58,12 +58,19 @@ function CustomLeadTime({ value, onChange, error }: LeadTimeFieldProps) {
   );
 }
 
+/** `props.value` is read once: a typed value needs its state inside the sheet. */
 export function LeadTimeField(props: LeadTimeFieldProps) {
-  const [isCustom, setIsCustom] = useState(!PRESETS.includes(props.value));
+  const [value, setValue] = useState(props.value);
+  const [isCustom, setIsCustom] = useState(!PRESETS.includes(value));
+
+  function changeValue(newValue: number) {
+    setValue(newValue);
+    props.onChange(newValue);
+  }
 
   function handleChoice(choice: number | 'custom') {
     setIsCustom(choice === 'custom');
-    if (choice !== 'custom') props.onChange(choice);
+    if (choice !== 'custom') changeValue(choice);
   }
 
   return (
@@ -71,10 +78,10 @@ export function LeadTimeField(props: LeadTimeFieldProps) {
       <ChoiceChips
         label="Before class"
         choices={CHOICES}
-        value={isCustom ? 'custom' : props.value}
+        value={isCustom ? 'custom' : value}
         onChange={handleChoice}
       />
-      {isCustom && <CustomLeadTime {...props} />}
+      {isCustom && <CustomLeadTime value={value} onChange={changeValue} error={props.error} />}
     </Section>
   );
 }

@@ -19,14 +19,25 @@ interface ReminderSheetProps {
   onClose: () => void;
 }
 
-function ReminderForm({ initialSetting, isNew, onSave }: ReminderSheetProps) {
+/** Adds or edits one class reminder. */
+export function ReminderSheet({ initialSetting, isNew, onSave, onClose }: ReminderSheetProps) {
   const [setting, setSetting] = useState(initialSetting);
   const update = (fields: Partial<ReminderSetting>) => setSetting({ ...setting, ...fields });
   const error = reminderSchema.shape.minutesBefore.safeParse(setting.minutesBefore).error?.issues[0]
     ?.message;
 
   return (
-    <>
+    <Sheet
+      title={isNew ? 'New reminder' : 'Edit reminder'}
+      onClose={onClose}
+      footer={
+        <Button
+          label={isNew ? 'Add' : 'Update'}
+          isDisabled={error !== undefined}
+          onPress={() => onSave(setting)}
+        />
+      }
+    >
       <LeadTimeField
         value={setting.minutesBefore}
         onChange={(minutesBefore) => update({ minutesBefore })}
@@ -53,20 +64,6 @@ function ReminderForm({ initialSetting, isNew, onSave }: ReminderSheetProps) {
           />
         </ListGroup>
       )}
-      <Button
-        label={isNew ? 'Add' : 'Update'}
-        isDisabled={error !== undefined}
-        onPress={() => onSave(setting)}
-      />
-    </>
-  );
-}
-
-/** Adds or edits one class reminder. */
-export function ReminderSheet(props: ReminderSheetProps) {
-  return (
-    <Sheet title={props.isNew ? 'New reminder' : 'Edit reminder'} onClose={props.onClose}>
-      <ReminderForm {...props} />
     </Sheet>
   );
 }
