@@ -8,6 +8,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useIsLargeText } from '@/components/ui/theme';
 import type { DraftFormValues } from '@/domains/scan/draftForm';
 import type { Schedule } from '@/domains/schedule/schema';
 import { SPACING } from '@/tokens/layout';
@@ -22,6 +23,8 @@ export function DraftFields({ control, schedule, courseDraftCount }: DraftFields
   const { field: session } = useController({ control, name: 'session' });
   const { field: renamesCourse } = useController({ control, name: 'renamesCourse' });
   const { dirtyFields } = useFormState({ control, name: 'name' });
+  const isLargeText = useIsLargeText();
+  const columnStyle = !isLargeText && styles.column;
 
   return (
     <>
@@ -42,6 +45,31 @@ export function DraftFields({ control, schedule, courseDraftCount }: DraftFields
             />
           </ListGroup>
         )}
+        <View style={[styles.fields, !isLargeText && styles.columns]}>
+          <View style={columnStyle}>
+            <FormTextField
+              control={control}
+              name="classroom"
+              label="Room"
+              placeholder="Room"
+              isLabelHidden
+              icon={DoorOpen}
+              autoCorrect={false}
+            />
+          </View>
+          <View style={columnStyle}>
+            <FormTextField
+              control={control}
+              name="instructor"
+              label="Instructor"
+              placeholder="Instructor"
+              isLabelHidden
+              icon={User}
+              autoCapitalize="words"
+              autoCorrect={false}
+            />
+          </View>
+        </View>
       </View>
       <Section title="When">
         <SessionCard
@@ -53,29 +81,12 @@ export function DraftFields({ control, schedule, courseDraftCount }: DraftFields
           onRemove={null}
         />
       </Section>
-      <Section title="Details">
-        <FormTextField
-          control={control}
-          name="classroom"
-          label="Room"
-          placeholder="Room"
-          isLabelHidden
-          icon={DoorOpen}
-          autoCorrect={false}
-        />
-        <FormTextField
-          control={control}
-          name="instructor"
-          label="Instructor"
-          placeholder="Instructor"
-          isLabelHidden
-          icon={User}
-          autoCapitalize="words"
-          autoCorrect={false}
-        />
-      </Section>
     </>
   );
 }
 
-const styles = StyleSheet.create({ fields: { gap: SPACING.sm } });
+const styles = StyleSheet.create({
+  fields: { gap: SPACING.sm },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1 },
+});

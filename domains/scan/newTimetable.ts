@@ -1,11 +1,11 @@
 import { MINUTES_PER_DAY, toClockTime } from '@/core/dates';
+import type { Services } from '@/core/services';
 import { formatCount } from '@/core/text';
-import { createSchedule } from '@/domains/timetable/createSchedule';
 import type { Schedule } from '@/domains/schedule/schema';
+import { createSchedule } from '@/domains/timetable/createSchedule';
 import { buildPeriods } from '@/domains/timetable/periodEdits';
 import { getPeriodEnd, type PeriodTimes } from '@/domains/timetable/schema';
 import { getDefaultTemplate } from '@/domains/timetable/templates';
-import type { Services } from '@/core/services';
 
 import type { ClassDraft, ScannedTable } from './drafts';
 import { placeDraft } from './placement';

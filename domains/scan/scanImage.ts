@@ -24,31 +24,32 @@ interface ScanOptions {
 
 type ScanServices = Pick<Services, 'images' | 'textRecognizer'>;
 
-/** Lets React draw and handle a tap on Cancel between two synchronous stages. */
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
+/** Lets React draw and handle a tap on Cancel between stages. Rejects if `signal` is aborted. */
+async function yieldUnlessAborted(signal: AbortSignal): Promise<void> {
+  await new Promise<void>((resolve) => setTimeout(resolve, 0));
+  if (signal.aborted) throw new Error('signal was aborted');
 }
 
-/** Resolves with null when `signal` is aborted before the last stage. */
 async function readImage(
   { images, textRecognizer }: ScanServices,
   image: PreparedImage,
   { script, signal, onProgress }: ScanOptions,
-): Promise<ScanResult | null> {
-  if (signal.aborted) return null;
+): Promise<ScanResult> {
+  await yieldUnlessAborted(signal);
   onProgress('recognizing', image);
   const page = await textRecognizer.recognize(image.uri, script, image);
-  if (signal.aborted) return null;
 
+  await yieldUnlessAborted(signal);
   onProgress('parsing', image);
   const pngBytes = await images.readPngBytes(image, BITMAP_SIZE);
-  await yieldToEventLoop();
-  if (signal.aborted) return null;
+
+  await yieldUnlessAborted(signal);
   const bitmap = decodeBitmap(pngBytes);
-  await yieldToEventLoop();
-  if (signal.aborted) return null;
+
+  await yieldUnlessAborted(signal);
   const result = parseTimetableImage({ page, bitmap });
-  await yieldToEventLoop();
+
+  await yieldUnlessAborted(signal);
   return result;
 }
 
@@ -68,7 +69,7 @@ export async function scanImage(
 
   const { image } = prepared;
   const result = await readImage(services, image, options).catch(() => null);
-  if (result?.kind === 'table' && !signal.aborted) {
+  if (result?.kind === 'table') {
     return { status: 'found', image, table: createScannedTable(result) };
   }
   await images.deleteTemporaryImage(image.uri);

@@ -1,9 +1,9 @@
 import type { Formatter } from '@/core/format';
+import { MAX_WEEK_COUNT } from '@/core/limits';
 import { formatCount, formatList, joinDetails } from '@/core/text';
 import { describeWeeks } from '@/domains/course/weeks';
 import { describePeriods } from '@/domains/course/wording';
 import type { Schedule } from '@/domains/schedule/schema';
-import { MAX_WEEK_COUNT } from '@/core/limits';
 
 import type { ClassDraft } from './drafts';
 import { resolveWeeks } from './placement';
