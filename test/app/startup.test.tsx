@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildSchedule } from '@/test/builders/schedule';
 import { createSqliteClient } from '@/test/fakes/sqliteClient';
-import { advanceTimers, renderApp } from '@/test/support/renderApp';
+import { pressControl } from '@/test/support/controls';
+import { renderApp } from '@/test/support/renderApp';
 
 test('a fresh install opens onboarding', async () => {
   const app = await renderApp();
@@ -30,8 +31,7 @@ test('Retry opens a database that failed to open', async () => {
   expect(screen.getByText('Couldn’t open your timetables')).toBeOnTheScreen();
 
   openSqliteClient.mockResolvedValue(await createSqliteClient());
-  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
-  await advanceTimers();
+  await pressControl('Retry');
 
   expect(app.getPathname()).toBe('/onboarding');
 });

@@ -1,18 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
 
 import { buildSchedule } from '@/test/builders/schedule';
-import { advanceTimers, renderApp } from '@/test/support/renderApp';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTimers();
-}
-
-async function openRoute(href: string) {
-  await act(async () => router.push(href));
-  await advanceTimers();
-}
+import { enterText, openRoute, pressControl } from '@/test/support/controls';
+import { renderApp } from '@/test/support/renderApp';
 
 function renderCalendarSettings(options = {}) {
   return renderApp({ schedules: [buildSchedule()], url: '/settings/calendar', ...options });
@@ -25,13 +15,13 @@ test('acceptance check 5: Overwrite shows a renamed course in the calendar, with
     sessions: [{ weekday: index + 1, weeks: [1] }],
   }));
   const app = await renderCalendarSettings({ schedules: [buildSchedule({ courses })] });
-  await pressButton('Export');
+  await pressControl('Export');
 
   await openRoute('/course/math/edit');
-  fireEvent.changeText(screen.getByLabelText('Name'), 'Algebra');
-  await pressButton('Save');
+  await enterText('Name', 'Algebra');
+  await pressControl('Save');
   expect(screen.getByText('Out of date')).toBeOnTheScreen();
-  await pressButton('Overwrite');
+  await pressControl('Overwrite');
 
   expect(app.calendar.getEvents('Courses').map(({ title }) => title)).toEqual([
     'Algebra',
@@ -46,7 +36,7 @@ test('pressing Export twice writes 16 events', async () => {
   const app = await renderCalendarSettings();
 
   fireEvent.press(screen.getByRole('button', { name: 'Export' }));
-  await pressButton('Export');
+  await pressControl('Export');
 
   expect(app.calendar.getEvents()).toHaveLength(16);
   expect(screen.getByText('16 events are in your Courses calendar.')).toBeOnTheScreen();
@@ -54,10 +44,10 @@ test('pressing Export twice writes 16 events', async () => {
 
 test('Remove asks, then leaves no event', async () => {
   const app = await renderCalendarSettings();
-  await pressButton('Export');
+  await pressControl('Export');
 
-  await pressButton('Remove exported events');
-  await pressButton('Remove events');
+  await pressControl('Remove exported events');
+  await pressControl('Remove events');
 
   expect(app.calendar.getEvents()).toEqual([]);
 });
@@ -82,7 +72,7 @@ test('an interrupted export says that it did not finish', async () => {
   const app = await renderCalendarSettings();
   app.calendar.interruptAfter(5);
 
-  await pressButton('Export');
+  await pressControl('Export');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/^The export didn’t finish/);
 });
@@ -98,21 +88,21 @@ test('events of an unknown timetable are replaced on request', async () => {
     notes: '[termbell:former-id:1]',
   });
 
-  await pressButton('Export');
-  await pressButton('Replace them');
+  await pressControl('Export');
+  await pressControl('Replace them');
 
   expect(app.calendar.getEvents()).toHaveLength(16);
 });
 
 test('deleting a timetable offers to remove its events', async () => {
   const app = await renderCalendarSettings();
-  await pressButton('Export');
+  await pressControl('Export');
   await openRoute('/settings/timetables');
 
-  await pressButton(/Autumn 2026/);
-  await pressButton(/^Delete/);
+  await pressControl(/Autumn 2026/);
+  await pressControl(/^Delete/);
   expect(screen.getByRole('switch', { name: 'Remove its 16 calendar events too' })).toBeChecked();
-  await pressButton('Delete timetable');
+  await pressControl('Delete timetable');
 
   expect(app.calendar.getEvents()).toEqual([]);
 });
@@ -125,7 +115,7 @@ describe("the phone's own events", () => {
       start: new Date(2026, 8, 7, 12),
       end: new Date(2026, 8, 7, 13),
     });
-    await pressButton('Export');
+    await pressControl('Export');
     return app;
   }
 
@@ -140,8 +130,7 @@ describe("the phone's own events", () => {
   test('show in Today once turned on, without the exported classes', async () => {
     const app = await renderWithDentist();
 
-    fireEvent.press(screen.getByRole('switch', { name: 'Show my calendar’s events' }));
-    await advanceTimers();
+    await pressControl('Show my calendar’s events', 'switch');
     await app.restart();
 
     expect(screen.getAllByText(/^(Math|Dentist)$/).map(({ props }) => props.children)).toEqual([

@@ -1,22 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildSchedule } from '@/test/builders/schedule';
+import { enterText, pickValue, pressControl } from '@/test/support/controls';
 import { advanceTimers, renderApp } from '@/test/support/renderApp';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTimers();
-}
-
-async function pickValue(app, label: string, value: Date) {
-  await pressButton(new RegExp(`^${label}, `));
-  await act(async () => app.datePicker.setValue(label, value));
-}
 
 async function chooseClassAction(name: string) {
   fireEvent(screen.getByRole('button', { name: /^Math · Next/ }), 'longPress');
   await advanceTimers();
-  await pressButton(name);
+  await pressControl(name);
 }
 
 function renderMath(url = '/', changes = []) {
@@ -36,7 +27,7 @@ test('Undo brings a cancelled class back', async () => {
   await renderMath();
   await chooseClassAction('Cancel this class');
 
-  await pressButton('Undo');
+  await pressControl('Undo');
 
   expect(screen.getByText('Next · 08:00–09:40')).toBeOnTheScreen();
 });
@@ -47,7 +38,7 @@ test('a moved class says where it went', async () => {
 
   await pickValue(app, 'Date', new Date(2026, 8, 9));
   await pickValue(app, 'Starts', new Date(2026, 8, 9, 14, 0));
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('08:00–09:40 · Moved to Wed 9 Sept, 14:00–15:40')).toBeOnTheScreen();
 });
@@ -56,8 +47,8 @@ test('a changed room shows in Today', async () => {
   await renderMath();
   await chooseClassAction('Change room');
 
-  fireEvent.changeText(screen.getByLabelText('Room'), 'B204');
-  await pressButton('Save');
+  await enterText('Room', 'B204');
+  await pressControl('Save');
 
   expect(screen.getByRole('button', { name: /^Math .* B204 · New room$/ })).toBeOnTheScreen();
 });
@@ -66,7 +57,7 @@ test('an end before the start is refused beside its field', async () => {
   const app = await renderMath('/changes/extra');
 
   await pickValue(app, 'Ends', new Date(2026, 8, 8, 7, 0));
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('The end must be after the start')).toBeOnTheScreen();
 });
@@ -75,7 +66,7 @@ test('leaving after picking a date asks first', async () => {
   const app = await renderMath('/changes/extra');
 
   await pickValue(app, 'Date', new Date(2026, 8, 10));
-  await pressButton('Close');
+  await pressControl('Close');
 
   expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
 });
@@ -83,7 +74,7 @@ test('leaving after picking a date asks first', async () => {
 test('an extra class becomes the next class', async () => {
   const app = await renderMath('/changes/extra');
 
-  await pressButton('Save');
+  await pressControl('Save');
   await app.setNow(new Date(2026, 8, 8, 7, 0));
 
   expect(screen.getByRole('button', { name: /^Math · Next .* Extra$/ })).toBeOnTheScreen();
@@ -92,8 +83,8 @@ test('an extra class becomes the next class', async () => {
 test('Today names a holiday and has no classes on it', async () => {
   await renderMath('/changes/days-off');
 
-  fireEvent.changeText(screen.getByLabelText('Name'), 'Labour Day');
-  await pressButton('Save');
+  await enterText('Name', 'Labour Day');
+  await pressControl('Save');
 
   expect(screen.getByText('Labour Day')).toBeOnTheScreen();
   expect(screen.getByText('No classes today')).toBeOnTheScreen();
@@ -102,17 +93,17 @@ test('Today names a holiday and has no classes on it', async () => {
 test('a week that does not count previews the new end of the term', async () => {
   await renderMath('/changes/days-off');
 
-  fireEvent.press(screen.getByRole('switch', { name: 'Doesn’t count as a teaching week' }));
+  await pressControl('Doesn’t count as a teaching week', 'switch');
 
   expect(await screen.findByText(/the term ends on Sun, 31 Jan 2027/)).toBeOnTheScreen();
 });
 
 test('a failed write keeps the form and says so', async () => {
   const app = await renderMath('/changes/days-off');
-  fireEvent.changeText(screen.getByLabelText('Name'), 'Labour Day');
+  await enterText('Name', 'Labour Day');
   app.sqliteClient.failAllWrites();
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/^Couldn’t save/);
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Labour Day');
@@ -123,7 +114,7 @@ test('a make-up Sunday shows Monday’s class in Today', async () => {
 
   await pickValue(app, 'Make-up day', new Date(2026, 8, 20));
   await pickValue(app, 'Classes of', new Date(2026, 8, 21));
-  await pressButton('Save');
+  await pressControl('Save');
   await app.setNow(new Date(2026, 8, 20, 7, 0));
 
   expect(screen.getByRole('button', { name: /^Math · Next .* Make-up$/ })).toBeOnTheScreen();
@@ -132,7 +123,7 @@ test('a make-up Sunday shows Monday’s class in Today', async () => {
 test('a change is removed from the list of changes', async () => {
   await renderMath('/changes', [{ kind: 'cancellation', sessionId: 'math-1', date: '2026-09-14' }]);
 
-  await pressButton('Remove Math, Mon 14 Sept · Cancelled');
+  await pressControl('Remove Math, Mon 14 Sept · Cancelled');
 
   expect(screen.queryByText('Mon 14 Sept · Cancelled')).toBeNull();
 });

@@ -1,13 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import Check from 'lucide-react-native/icons/check';
 
 import { buildSchedule } from '@/test/builders/schedule';
-import { advanceTimers, renderApp } from '@/test/support/renderApp';
+import { pressControl } from '@/test/support/controls';
+import { renderApp } from '@/test/support/renderApp';
 
 test('an appearance setting survives a restart', async () => {
   const app = await renderApp({ schedules: [buildSchedule()], url: '/settings/appearance' });
 
-  fireEvent.press(screen.getByRole('switch', { name: 'Time axis' }));
+  await pressControl('Time axis', 'switch');
   await app.restart('/settings/appearance');
 
   expect(screen.getByRole('switch', { name: 'Time axis' })).toBeChecked();
@@ -17,8 +18,7 @@ test('a setting that cannot be stored says so', async () => {
   const app = await renderApp({ schedules: [buildSchedule()], url: '/settings/appearance' });
   jest.spyOn(app.keyValueStorage, 'setItem').mockRejectedValue(new Error('disk is full'));
 
-  fireEvent.press(screen.getByRole('radio', { name: 'Dark' }));
-  await advanceTimers();
+  await pressControl('Dark', 'radio');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/^Couldn’t save this setting/);
 });
@@ -33,9 +33,8 @@ test('acceptance check 12: status labels in Today take the dark theme’s colour
     url: '/settings/appearance',
   });
 
-  fireEvent.press(screen.getByRole('radio', { name: 'Dark' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
-  await advanceTimers();
+  await pressControl('Dark', 'radio');
+  await pressControl('Back');
 
   expect(screen.getByText('Past')).toHaveStyle({ color: '#A1A1AA' });
   expect(screen.UNSAFE_getByType(Check).props.color).toBe('#A1A1AA');

@@ -1,9 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
+import { enterText, pressControl } from '@/test/support/controls';
 import { advanceTimers, renderApp } from '@/test/support/renderApp';
-
-import { enterText, pressControl } from '../timetable/controls';
 
 async function addCourseInFirstPeriod(dayName: string, courseName: string) {
   const day = screen.getByRole('button', { name: new RegExp(`^${dayName}`) });

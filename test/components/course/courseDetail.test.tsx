@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildSchedule } from '@/test/builders/schedule';
+import { pressControl } from '@/test/support/controls';
 import { renderApp } from '@/test/support/renderApp';
-
-import { pressControl } from '../timetable/controls';
 
 const DURING_CLASS = new Date(2026, 8, 7, 9, 0);
 

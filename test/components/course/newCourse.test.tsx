@@ -3,10 +3,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { STORAGE_FAILED_MESSAGE } from '@/components/schedule/useSave';
 import { listIntegers } from '@/core/collections';
 import { buildSchedule } from '@/test/builders/schedule';
+import { enterText, pickValue, pressControl } from '@/test/support/controls';
 import { advanceTimers, renderApp } from '@/test/support/renderApp';
-
-import { enterText, pickValue, pressControl } from '../timetable/controls';
-import { readStoredSchedule } from './storedSchedule';
+import { readStoredSchedule } from '@/test/support/storedSchedule';
 
 async function openEditor(name = 'Physics', schedule = buildSchedule()) {
   const app = await renderApp({

@@ -2,9 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { STORAGE_FAILED_MESSAGE } from '@/components/schedule/useSave';
 import { buildSchedule } from '@/test/builders/schedule';
+import { enterText, pickValue, pressControl } from '@/test/support/controls';
 import { renderApp } from '@/test/support/renderApp';
-
-import { enterText, pickValue, pressControl } from './controls';
 
 const PERIODS_URL = '/settings/periods';
 

@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildSchedule } from '@/test/builders/schedule';
+import { enterText, pressControl } from '@/test/support/controls';
 import { renderApp } from '@/test/support/renderApp';
-
-import { enterText, pressControl } from '../timetable/controls';
-import { readStoredSchedule } from './storedSchedule';
+import { readStoredSchedule } from '@/test/support/storedSchedule';
 
 const schedule = buildSchedule({
   courses: [

@@ -3,9 +3,8 @@ import { router } from 'expo-router';
 
 import { STORAGE_FAILED_MESSAGE } from '@/components/schedule/useSave';
 import { buildSchedule } from '@/test/builders/schedule';
+import { enterText, pressControl } from '@/test/support/controls';
 import { advanceTimers, renderApp } from '@/test/support/renderApp';
-
-import { enterText, pressControl } from './controls';
 
 const LIST_URL = '/settings/timetables';
 

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
-import { advanceTimers } from '@/test/support/renderApp';
+import { advanceTimers } from './renderApp';
 
 export async function pressControl(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
@@ -16,5 +17,10 @@ export async function enterText(label, text) {
 export async function pickValue(app, label, value) {
   await pressControl(new RegExp(`^${label},`));
   act(() => app.datePicker.setValue(label, value));
+  await advanceTimers();
+}
+
+export async function openRoute(href) {
+  await act(async () => router.push(href));
   await advanceTimers();
 }

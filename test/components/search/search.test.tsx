@@ -2,9 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildGeneratedSchedule } from '@/test/builders/generatedSchedule';
 import { buildSchedule } from '@/test/builders/schedule';
+import { enterText, pressControl } from '@/test/support/controls';
 import { renderApp } from '@/test/support/renderApp';
-
-import { enterText, pressControl } from '../timetable/controls';
 
 const schedules = [
   buildSchedule({
