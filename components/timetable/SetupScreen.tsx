@@ -1,5 +1,4 @@
-import { router } from 'expo-router';
-import { type PropsWithChildren, useEffect, useState } from 'react';
+import { type PropsWithChildren, useState } from 'react';
 
 import { useSave } from '@/components/schedule/useSave';
 import { FormScreen } from '@/components/ui/FormScreen';
@@ -11,6 +10,7 @@ import type { Schedule } from '@/domains/schedule/schema';
 import type { TermSettings } from '@/domains/timetable/termEdits';
 
 import { TimetableNameField } from './TimetableNameField';
+import { useOpenWeek } from './useOpenWeek';
 import type { useTermForm } from './useTermForm';
 
 interface SetupScreenProps extends PropsWithChildren {
@@ -35,12 +35,7 @@ export function SetupScreen(props: SetupScreenProps) {
   // Read once, since saving replaces the active timetable while this screen is still visible.
   const [current] = useState(() => store.getState().schedule?.timetable);
   const [keepsCurrentActive, setKeepsCurrentActive] = useState(false);
-  const [isReadyForWeek, setIsReadyForWeek] = useState(false);
-
-  // The navigator accepts the tabs only from the render after the first timetable is stored.
-  useEffect(() => {
-    if (isReadyForWeek) router.dismissTo('/week');
-  }, [isReadyForWeek]);
+  const openWeek = useOpenWeek();
 
   function saveTimetable(settings: TermSettings) {
     if (props.issue) return;
@@ -50,7 +45,7 @@ export function SetupScreen(props: SetupScreenProps) {
       keepsCurrentActive ? null : schedule.timetable.id,
     );
     const message = keepsCurrentActive ? `Added ${settings.name} to your timetables` : undefined;
-    if (reportWrite(result, { message })) guard.leave(() => setIsReadyForWeek(true));
+    if (reportWrite(result, { message })) guard.leave(openWeek);
   }
 
   return (

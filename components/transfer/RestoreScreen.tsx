@@ -1,11 +1,10 @@
-import { useNavigation } from 'expo-router';
 import { useRef, useState } from 'react';
 import { FlatList } from 'react-native';
 
 import { useSave } from '@/components/schedule/useSave';
+import { useOpenWeek } from '@/components/timetable/useOpenWeek';
 import { Button } from '@/components/ui/Button';
 import { StackHeader } from '@/components/ui/Headers';
-import { RESET_TO_WEEK } from '@/components/ui/navigation';
 import { Screen, ScreenFooter, useScreenContentStyle } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/core/services/context';
@@ -32,7 +31,7 @@ function describeOutcome(sources: readonly Schedule[], current: Timetable | unde
 export function RestoreScreen({ files }: { files: readonly ImportedFile[] }) {
   const { clock, generateId } = useServices();
   const store = useScheduleStore();
-  const navigation = useNavigation();
+  const openWeek = useOpenWeek();
   const { reportWrite } = useSave();
   const importFiles = useImportFiles('replace');
   const contentStyle = useScreenContentStyle();
@@ -49,7 +48,7 @@ export function RestoreScreen({ files }: { files: readonly ImportedFile[] }) {
     const plan = planRestore(sources, store.getState().timetables, generateId, clock.getNow());
     const result = store.addSchedules(plan.schedules, plan.activeId);
     isSaved.current = reportWrite(result, { message: `Added ${timetableCount}` });
-    if (isSaved.current) navigation.dispatch(RESET_TO_WEEK);
+    if (isSaved.current) openWeek();
   }
 
   return (

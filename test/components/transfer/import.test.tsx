@@ -142,6 +142,19 @@ describe('several files', () => {
     expect((await readState(app)).schedule.timetable.name).toBe('Spring');
   });
 
+  test.each([
+    ['/onboarding', []],
+    ['/settings', [buildSchedule()]],
+  ])('lead to Week when the app started at %s', async (url, schedules) => {
+    const app = await renderApp({ schedules, url, now: NOW });
+    if (schedules.length > 0) await press(/^Share, import/);
+    app.files.queuePick(...DOCUMENTS);
+    await press(/^Import \.fc/);
+    await press('Add 2 timetables');
+
+    expect(app.getPathname()).toBe('/week');
+  });
+
   test('name the one that is skipped, with its problem', async () => {
     await importFromSettings(...DOCUMENTS);
 
