@@ -37,7 +37,14 @@ export function listFixedObstacles(): Rect[] {
   );
 }
 
-export const Z_INDEX = { town: 0, leader: 10_000, walk: 20_000, label: 30_000, pin: 40_000 };
+export const Z_INDEX = {
+  town: 0,
+  leader: 10_000,
+  walk: 20_000,
+  label: 30_000,
+  pin: 40_000,
+  selection: 50_000,
+};
 
 /** Keeps `element` at `position` while the map moves. */
 export function createMarker(position: LatLngExpression, element: Element, zIndex: number): Marker {

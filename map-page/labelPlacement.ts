@@ -20,7 +20,7 @@ const MARKER_CLEARANCE = 20;
 /** The extra distance from its pin that a label accepts to avoid a flaw, in pixels. */
 const PENALTY = 35;
 const WALK_FRACTIONS = [0.5, 0.42, 0.58, 0.33, 0.67, 0.25, 0.75];
-const COST_LIMITS = [10, 40, Infinity];
+const COST_LIMITS = [10, 25, 45, Infinity];
 /** Bounds the backtracking, whose worst case is exponential. */
 const MAX_STEP_COUNT = 300;
 

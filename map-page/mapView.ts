@@ -6,11 +6,18 @@ import type { MapScene, MapTheme } from '@/domains/location/mapMessages';
 
 import { postToApp } from './bridge';
 import { listEntries, type Cluster } from './clusters';
-import { createButton, createMarker, getElement, listFixedObstacles, Z_INDEX } from './dom';
+import {
+  createButton,
+  createElement,
+  createMarker,
+  getElement,
+  listFixedObstacles,
+  Z_INDEX,
+} from './dom';
 import { drawGround, isCampusView } from './ground';
 import { LandLayer } from './landLayer';
 import { createOverlay } from './overlay';
-import { createTownLayer, createTownMarker } from './townLayer';
+import { createTownLayer } from './townLayer';
 
 const MAX_ZOOM = 19;
 /** Below this zoom a fingertip covers whole streets, so a tap zooms in and picks nothing. */
@@ -19,6 +26,9 @@ const WORLD_CENTER = { lat: 25, lng: 10 };
 
 export class MapView {
   private readonly map = new LeafletMap(getElement('map'), {
+    // With an initial view, markers enter the document at once and can be measured.
+    center: WORLD_CENTER,
+    zoom: MAX_ZOOM,
     attributionControl: false,
     zoomControl: false,
     zoomSnap: 0,
@@ -104,12 +114,23 @@ export class MapView {
     markers.clearLayers();
 
     const obstacles = listFixedObstacles();
+    const addObstacle = (position: Coordinates, element: Element, zIndex: number) => {
+      markers.addLayer(createMarker(position, element, zIndex));
+      obstacles.push(element.getBoundingClientRect());
+    };
     const { selection, landmark } = scene.picker ?? {};
     if (selection) {
       const icon = createIcon(MapPin, { class: 'selection', 'stroke-width': 1.5 });
-      markers.addLayer(createMarker(selection, icon, 2 * Z_INDEX.pin));
-      obstacles.push(icon.getBoundingClientRect());
+      addObstacle(selection, icon, Z_INDEX.selection);
     }
+    if (landmark && isCampusView(map)) {
+      addObstacle(
+        landmark,
+        createElement('div', 'town', `Centre of ${landmark.name}`),
+        Z_INDEX.town,
+      );
+    }
+
     const overlay = createOverlay(map, scene, obstacles, {
       onEntryPress: ({ courseId }) => postToApp({ type: 'coursesPressed', courseIds: [courseId] }),
       onClusterPress: (cluster) => this.openCluster(cluster),
@@ -119,8 +140,6 @@ export class MapView {
     if (!isCampusView(map)) {
       const occupiedRects = [...obstacles, ...overlay.rects];
       markers.addLayer(createTownLayer(map, occupiedRects, scene.theme.fontScale));
-    } else if (landmark) {
-      markers.addLayer(createTownMarker(`Centre of ${landmark.name}`, landmark));
     }
   }
 

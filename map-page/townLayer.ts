@@ -1,7 +1,5 @@
 import { LayerGroup, type Map as LeafletMap, type Marker } from 'leaflet';
 
-import type { Coordinates } from '@/core/services/deviceLocation';
-
 import { createElement, createMarker, Z_INDEX } from './dom';
 import { excludeOverlaps, type Rect } from './labelPlacement';
 import { getWorldData } from './worldData';
@@ -11,10 +9,6 @@ const WORLD_TOWN_COUNT = 80;
 /** Generous, so that names are spaced out and need not be measured. */
 const CHARACTER_WIDTH_PX = 8;
 const ROW_HEIGHT_PX = 32;
-
-export function createTownMarker(name: string, position: Coordinates): Marker {
-  return createMarker(position, createElement('div', 'town', name), Z_INDEX.town);
-}
 
 /** Names the largest towns in view that fit between `obstacles`. */
 export function createTownLayer(map: LeafletMap, obstacles: Rect[], fontScale: number): LayerGroup {
@@ -31,7 +25,7 @@ export function createTownLayer(map: LeafletMap, obstacles: Rect[], fontScale: n
     const [rect] = excludeOverlaps([{ x, y: y - height / 2, width, height }], occupiedRects);
     if (!rect || x + width > map.getSize().x) continue;
     occupiedRects.push(rect);
-    markers.push(createTownMarker(name, { lat, lng }));
+    markers.push(createMarker([lat, lng], createElement('div', 'town', name), Z_INDEX.town));
     if (markers.length === MAX_TOWN_COUNT) break;
   }
   return new LayerGroup(markers);
