@@ -6,7 +6,6 @@ import {
   MINUTES_PER_DAY,
   MINUTES_PER_HOUR,
   toClockTime,
-  toInstant,
 } from './dates';
 import type { LocaleSettings } from './services/locale';
 
@@ -42,16 +41,22 @@ export interface Formatter {
   formatWeekday(weekday: number, width?: 'short' | 'long'): string;
 }
 
+function countHalfDays(minute: number): number {
+  return Math.floor(minute / (MINUTES_PER_DAY / 2));
+}
+
 export function createFormatter({ languageTag, uses24HourClock }: LocaleSettings): Formatter {
   // Creating and calling an Intl formatter crosses into native code, so both are cached.
   const dateFormats = new Map<DateStyle, Intl.DateTimeFormat>();
   const dateTexts = new Map<string, string>();
 
+  // In UTC, because after a change of time zone Hermes's `Date` and `Intl` disagree until a restart.
   function formatDate(date: IsoDate, style: DateStyle = 'medium'): string {
     const format =
-      dateFormats.get(style) ?? new Intl.DateTimeFormat(languageTag, DATE_STYLES[style]);
+      dateFormats.get(style) ??
+      new Intl.DateTimeFormat(languageTag, { ...DATE_STYLES[style], timeZone: 'UTC' });
     dateFormats.set(style, format);
-    const text = dateTexts.get(date + style) ?? format.format(toInstant(date));
+    const text = dateTexts.get(date + style) ?? format.format(Date.parse(date));
     dateTexts.set(date + style, text);
     return text;
   }
@@ -62,13 +67,9 @@ export function createFormatter({ languageTag, uses24HourClock }: LocaleSettings
     return `${shownHours}${toClockTime(minute).slice(2)}`;
   }
 
-  function getDayPeriod(minute: number): string {
-    return minute % MINUTES_PER_DAY < MINUTES_PER_DAY / 2 ? 'AM' : 'PM';
-  }
-
   function formatTime(minute: number): string {
     if (uses24HourClock) return toClockTime(minute);
-    return `${formatCompactTime(minute)} ${getDayPeriod(minute)}`;
+    return `${formatCompactTime(minute)} ${countHalfDays(minute) % 2 === 0 ? 'AM' : 'PM'}`;
   }
 
   return {
@@ -77,7 +78,7 @@ export function createFormatter({ languageTag, uses24HourClock }: LocaleSettings
     formatDate,
     formatTimeRange({ startMinute, endMinute }) {
       const sharesDayPeriod =
-        !uses24HourClock && getDayPeriod(startMinute) === getDayPeriod(endMinute);
+        !uses24HourClock && countHalfDays(startMinute) === countHalfDays(endMinute);
       const start = sharesDayPeriod ? formatCompactTime(startMinute) : formatTime(startMinute);
       return `${start}–${formatTime(endMinute)}`;
     },
