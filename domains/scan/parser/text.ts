@@ -2,7 +2,6 @@ import { distance } from 'fastest-levenshtein';
 
 // Explicit ranges, because Babel expands each `\p{L}` into kilobytes of bytecode.
 export const CJK_RANGES = '\\u3040-\\u30ff\\u3400-\\u9fff\\uac00-\\ud7af';
-export const UPPERCASE_RANGES = 'A-ZÀ-ÖØ-Þ';
 export const ALPHABET_RANGES = 'A-Za-zÀ-ÖØ-öø-ɏ\\u0370-\\u052f\\u0900-\\u0963\\u1e00-\\u1eff';
 
 const CJK_CHARACTER = new RegExp(`[${CJK_RANGES}]`);

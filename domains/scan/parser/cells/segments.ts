@@ -60,7 +60,7 @@ export function cutSegments(
   });
 }
 
-export function joinSegments(first: Segment, second: Segment): Segment {
+function joinSegments(first: Segment, second: Segment): Segment {
   return {
     across: first.across,
     along: { start: first.along.start, end: second.along.end },
