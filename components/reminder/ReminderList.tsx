@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { removeById } from '@/core/collections';
+import { MAX_REMINDERS_PER_COURSE } from '@/core/limits';
 import { useServices } from '@/core/services/context';
 import { joinDetails } from '@/core/text';
 import {
@@ -21,8 +22,6 @@ import { describeLeadTime } from '@/domains/reminder/wording';
 
 import { ReminderSheet } from './ReminderSheet';
 import { STYLE_ROWS } from './reminderStyles';
-
-const MAX_REMINDER_COUNT = 5;
 
 export interface ReminderListProps {
   value: readonly ReminderSetting[];
@@ -66,7 +65,7 @@ export function ReminderList({ value, onChange }: ReminderListProps) {
             />
           );
         })}
-        {value.length < MAX_REMINDER_COUNT && (
+        {value.length < MAX_REMINDERS_PER_COURSE && (
           <Button
             variant="link"
             icon={Plus}

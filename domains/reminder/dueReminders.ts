@@ -21,9 +21,6 @@ export type DueReminder = { fireTime: number; style: NotificationStyle } & (
   { occurrence: Occurrence } | { item: Item }
 );
 
-/** Far above what the editor allows. It bounds the work for a file with thousands of defaults. */
-const MAX_REMINDERS_PER_CLASS = 20;
-
 /** The enabled reminders, one for each `minutesBefore`. An alarm wins over a normal one. */
 function listEffectiveReminders(reminders: readonly Reminder[]): Reminder[] {
   const byLeadTime = new Map<number, Reminder>();
@@ -32,9 +29,7 @@ function listEffectiveReminders(reminders: readonly Reminder[]): Reminder[] {
       byLeadTime.set(reminder.minutesBefore, reminder);
     }
   }
-  return [...byLeadTime.values()]
-    .sort((first, second) => first.minutesBefore - second.minutesBefore)
-    .slice(0, MAX_REMINDERS_PER_CLASS);
+  return [...byLeadTime.values()];
 }
 
 /** Whole days count on the calendar, so "1 day before" keeps its time across a clock change. */

@@ -1,29 +1,71 @@
 import { removeById, upsertById } from '@/core/collections';
-import { type IsoDate, toClockTime } from '@/core/dates';
+import {
+  addDays,
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  getWeekday,
+  type IsoDate,
+  listDates,
+  toClockTime,
+} from '@/core/dates';
 import type { Course, Session } from '@/domains/course/schema';
 import { getSessionTimes } from '@/domains/course/sessionTimes';
 
 import { getClassDay, isScheduledOn } from './classDays';
 import type { Occurrence } from './occurrences';
-import type { Adjustment, ClassSlot, MakeUpDay, Schedule, ScheduleChange } from './schema';
+import type {
+  Adjustment,
+  Cancellation,
+  ClassSlot,
+  DaysOff,
+  MakeUpDay,
+  Schedule,
+  ScheduleChange,
+} from './schema';
+
+/** The name by which the day off that `moveClassDay` added is recognised. */
+const MOVED_DAY_NAME = 'Classes moved';
+const MAX_WEEKEND_LENGTH = 2;
 
 /** Changes with the same subject exclude each other. */
-function getSubject(change: ScheduleChange): string {
+export function getChangeSubject(change: ScheduleChange): string {
   if ('sessionId' in change) return `class:${change.sessionId}:${change.date}`;
   return change.kind === 'makeUpDay' ? `makeUpDay:${change.date}` : change.id;
 }
 
 /** Adds or updates `change`, replacing an earlier change to the same class or make-up date. */
 export function saveChange(schedule: Schedule, change: ScheduleChange): Schedule {
-  const subject = getSubject(change);
-  const kept = schedule.changes.filter(
-    (other) => other.id === change.id || getSubject(other) !== subject,
+  const subject = getChangeSubject(change);
+  const replaced = schedule.changes.find(
+    (other) => other.id !== change.id && getChangeSubject(other) === subject,
   );
-  return { ...schedule, changes: upsertById(kept, [change]) };
+  const kept = replaced ? removeChange(schedule, replaced.id) : schedule;
+  return { ...kept, changes: upsertById(kept.changes, [change]) };
 }
 
+function isMovedDay(change: ScheduleChange, date: IsoDate): boolean {
+  return (
+    change.kind === 'daysOff' &&
+    change.name === MOVED_DAY_NAME &&
+    change.date === date &&
+    change.endDate === date
+  );
+}
+
+/** A make-up day takes with it the day off that `moveClassDay` added, so that no class is lost. */
 export function removeChange(schedule: Schedule, changeId: string): Schedule {
-  return { ...schedule, changes: removeById(schedule.changes, changeId) };
+  const removed = schedule.changes.find(({ id }) => id === changeId);
+  const changes = removeById(schedule.changes, changeId);
+  if (removed?.kind !== 'makeUpDay') return { ...schedule, changes };
+
+  const { sourceDate } = removed;
+  const isStillMoved = changes.some(
+    (change) => change.kind === 'makeUpDay' && change.sourceDate === sourceDate,
+  );
+  return {
+    ...schedule,
+    changes: isStillMoved ? changes : changes.filter((change) => !isMovedDay(change, sourceDate)),
+  };
 }
 
 /** An extra class has no usual slot to mark as cancelled, so it is removed. */
@@ -42,21 +84,53 @@ export function cancelOccurrence(
   });
 }
 
-/** Saves the make-up day, and takes its source date off so that the classes happen once. */
+/** The change for the same class on `date`. A plain move to `date` is no longer a change. */
+function transferClassChange(change: Cancellation | Adjustment, date: IsoDate): ScheduleChange[] {
+  if (change.kind === 'cancellation' || change.newDate !== date) return [{ ...change, date }];
+  const isPlainMove = change.start === null && change.classroom === null;
+  return isPlainMove ? [] : [{ ...change, date, newDate: null }];
+}
+
+/**
+ * Saves the make-up day, and takes its source date off so that the classes happen once. Their
+ * cancellations and adjustments follow them. The source date must have its own classes.
+ */
 export function moveClassDay(
   schedule: Schedule,
   makeUpDay: MakeUpDay,
   daysOffId: string,
 ): Schedule {
-  return saveChange(saveChange(schedule, makeUpDay), {
+  const { timetableId, date, sourceDate } = makeUpDay;
+  const dayOff: DaysOff = {
     id: daysOffId,
-    timetableId: makeUpDay.timetableId,
+    timetableId,
     kind: 'daysOff',
-    name: 'Classes moved',
-    date: makeUpDay.sourceDate,
-    endDate: makeUpDay.sourceDate,
+    name: MOVED_DAY_NAME,
+    date: sourceDate,
+    endDate: sourceDate,
     skipsWeeks: false,
-  });
+  };
+  const classChanges = schedule.changes
+    .filter((change) => 'sessionId' in change)
+    .filter((change) => change.date === sourceDate);
+  const transferred = classChanges.flatMap((change) => transferClassChange(change, date));
+  const remaining = classChanges.map(({ id }) => id).reduce(removeChange, schedule);
+  return [makeUpDay, dayOff, ...transferred].reduce(saveChange, remaining);
+}
+
+/**
+ * Only whole weeks lose their number, but students end a break on its last teaching day. This
+ * adds the weekend that completes the last week, unless a session meets on it.
+ */
+export function completeLastWeek(schedule: Schedule, daysOff: DaysOff): DaysOff {
+  const dayCount = countDaysBetween(daysOff.date, daysOff.endDate) + 1;
+  const missingDayCount = DAYS_PER_WEEK - (dayCount % DAYS_PER_WEEK);
+  if (!daysOff.skipsWeeks || missingDayCount > MAX_WEEKEND_LENGTH) return daysOff;
+
+  const endDate = addDays(daysOff.endDate, missingDayCount);
+  const weekdays = listDates({ start: addDays(daysOff.endDate, 1), end: endDate }).map(getWeekday);
+  const hasClasses = schedule.sessions.some(({ weekday }) => weekdays.includes(weekday));
+  return hasClasses ? daysOff : { ...daysOff, endDate };
 }
 
 /** One class of a session, with the slot that the timetable gives it and the slot it has now. */

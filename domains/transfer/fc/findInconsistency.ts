@@ -1,6 +1,8 @@
-import { indexById } from '@/core/collections';
+import { groupBy, indexById } from '@/core/collections';
+import { MAX_REMINDERS_PER_COURSE } from '@/core/limits';
 import { findSessionIssue } from '@/domains/course/schema';
-import type { Schedule, ScheduleChange } from '@/domains/schedule/schema';
+import { getChangeSubject } from '@/domains/schedule/changeEdits';
+import type { Schedule } from '@/domains/schedule/schema';
 import { findPeriodIssue } from '@/domains/timetable/schema';
 
 import { describeRow, type RowKind } from './wording';
@@ -60,14 +62,17 @@ function findSessionProblem(schedule: Schedule): string | undefined {
   }
 }
 
-/** Two changes conflict when they have the same key. */
-function getConflictKey(change: ScheduleChange): string {
-  if ('sessionId' in change) return `class ${change.date} ${change.sessionId}`;
-  return change.kind === 'makeUpDay' ? `day ${change.date}` : `id ${change.id}`;
+function findReminderProblem({ courses, reminders }: Schedule): string | undefined {
+  for (const [courseId, courseReminders] of groupBy(reminders, (reminder) => reminder.courseId)) {
+    if (courseReminders.length <= MAX_REMINDERS_PER_COURSE) continue;
+    const course = courses.find(({ id }) => id === courseId);
+    const subject = course ? `“${course.name}”` : 'The timetable';
+    return `${subject} has more than ${MAX_REMINDERS_PER_COURSE} class reminders.`;
+  }
 }
 
 function findChangeConflict({ changes }: Schedule): string | undefined {
-  const change = changes[findDuplicateIndex(changes.map(getConflictKey))];
+  const change = changes[findDuplicateIndex(changes.map(getChangeSubject))];
   if (!change) return;
   const subject = change.kind === 'makeUpDay' ? 'The make-up day' : 'A class';
   return `${subject} on ${change.date} has two changes that conflict.`;
@@ -80,6 +85,7 @@ export function findInconsistency(schedule: Schedule): string | undefined {
     findPeriodProblem(schedule) ??
     findMissingReference(schedule) ??
     findSessionProblem(schedule) ??
+    findReminderProblem(schedule) ??
     findChangeConflict(schedule)
   );
 }

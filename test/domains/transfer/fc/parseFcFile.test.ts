@@ -148,3 +148,11 @@ describe('an invalid file', () => {
     expect(problem.message).toBe('A timetable can hold at most 500 courses.');
   });
 });
+
+test('a course with more than 10 reminders is refused by name', () => {
+  const reminders = Array.from({ length: 11 }, () => ({ courseId: 'math' }));
+
+  const { problem } = parseText(serializeFcFile(buildSchedule({ reminders }), 'share'));
+
+  expect(problem.message).toBe('“Math” has more than 10 class reminders.');
+});
