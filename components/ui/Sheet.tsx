@@ -1,5 +1,14 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { type PropsWithChildren, type ReactNode, useEffect, useEffectEvent } from 'react';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  use,
+  useEffect,
+  useEffectEvent,
+  useState,
+} from 'react';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -92,36 +101,52 @@ function SheetPanel({ title, message, onClose, footer, layout = 'padded', childr
   );
 }
 
+/** Reaches the sheets that are opened from inside a sheet, which belong to no screen. */
+const IsHiddenContext = createContext(false);
+
 function SheetOverlay(props: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { lifecycle } = useServices();
-  const isCovered = useIsSheetCovered();
+  const isHidden = use(IsHiddenContext);
+  const isCovered = useIsSheetCovered(isHidden);
   const handleBack = useEffectEvent(props.onClose);
-  useEffect(() => lifecycle.interceptBackButton(() => handleBack()), [lifecycle]);
+  useEffect(() => {
+    if (!isHidden) return lifecycle.interceptBackButton(() => handleBack());
+  }, [lifecycle, isHidden]);
 
   return (
-    <View aria-hidden={isCovered} style={StyleSheet.absoluteFill}>
+    // A collapsable view would re-attach its native children whenever `aria-hidden` changes.
+    <View
+      aria-hidden={isCovered || isHidden}
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, isHidden && styles.hidden]}
+    >
       <Animated.View
         entering={FadeIn.duration(MOTION_DURATION_MS)}
         exiting={FadeOut.duration(MOTION_DURATION_MS)}
         style={styles.scrim}
+      />
+      {/* An entering view ends at the frame it began with, so the keyboard must not resize it. */}
+      <Animated.View
+        entering={SlideInDown.duration(MOTION_DURATION_MS)}
+        exiting={SlideOutDown.duration(MOTION_DURATION_MS)}
+        style={styles.fill}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={props.onClose} style={styles.fill} />
-      </Animated.View>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={[styles.frame, { paddingTop: insets.top + SPACING.md }]}
-      >
-        <Animated.View
-          entering={SlideInDown.duration(MOTION_DURATION_MS)}
-          exiting={SlideOutDown.duration(MOTION_DURATION_MS)}
-          style={props.layout === 'full' ? styles.fill : styles.shrink}
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={[styles.frame, { paddingTop: insets.top + SPACING.md }]}
         >
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={props.onClose}
+            style={StyleSheet.absoluteFill}
+          />
           <SheetPanel {...props} />
-        </Animated.View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </Animated.View>
     </View>
   );
 }
@@ -129,22 +154,29 @@ function SheetOverlay(props: SheetProps) {
 /**
  * A bottom sheet, open for as long as it is mounted. Its children render at the app's root, one
  * render later: they see no context of the calling screen, and a text input must keep its state
- * in a component inside the sheet.
+ * in a component inside the sheet. While a notification or a file has opened another screen, the
+ * sheet is hidden and keeps its state.
  */
 export function Sheet(props: SheetProps) {
-  useEffect(() => Keyboard.dismiss(), []);
+  const isScreenFocused = useIsFocused();
+  // A covered editor can ask to discard its changes, and that question must show.
+  const [wasOpenedInFocus] = useState(isScreenFocused);
+  const isHidden = use(IsHiddenContext) || (wasOpenedInFocus && !isScreenFocused);
+  useEffect(() => Keyboard.dismiss(), [isHidden]);
   return (
     <Portal>
-      <SheetOverlay {...props} />
+      <IsHiddenContext value={isHidden}>
+        <SheetOverlay {...props} />
+      </IsHiddenContext>
     </Portal>
   );
 }
 
 const useStyles = createStyles((colors) => ({
   fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
-  frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  frame: { flex: 1, justifyContent: 'flex-end' },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: RADII.sheet,

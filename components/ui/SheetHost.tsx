@@ -29,12 +29,14 @@ export function SheetHost({ children }: PropsWithChildren) {
   );
 }
 
-/** Registers the calling sheet, and tells whether another sheet is open above it. */
-export function useIsSheetCovered(): boolean {
+/** Registers the calling sheet unless `isHidden`, and tells whether another sheet is open above it. */
+export function useIsSheetCovered(isHidden: boolean): boolean {
   const id = useId();
   const registerSheet = useRegisterSheet();
   const openIds = useOpenSheetIds();
-  useEffect(() => registerSheet(id), [id, registerSheet]);
+  useEffect(() => {
+    if (!isHidden) return registerSheet(id);
+  }, [id, isHidden, registerSheet]);
   return openIds.includes(id) && openIds.at(-1) !== id;
 }
 
