@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
-import { openDatabaseAsync } from 'expo-sqlite';
+import { Appearance } from 'react-native';
 
 import type { Services } from '@/core/services';
 
@@ -15,13 +15,12 @@ import { images } from './images';
 import { getLocaleSettings } from './locale';
 import { createNetworkStatus } from './networkStatus';
 import { createNotifier } from './notifier';
+import { openSqliteClient } from './sqliteClient';
 import { systemCalendar } from './systemCalendar';
 import { deleteExpiredTemporaryFiles } from './temporaryFiles';
 import { textRecognizer } from './textRecognizer';
 import { createHttpWeatherSource } from './weatherSource';
 import { WebView } from './WebView';
-
-const DATABASE_NAME = 'termbell.db';
 
 /** Call once, at launch. Without `weatherUrl` the app has no weather source. */
 export function createDeviceServices({ weatherUrl }: { weatherUrl?: string } = {}): Services {
@@ -29,12 +28,14 @@ export function createDeviceServices({ weatherUrl }: { weatherUrl?: string } = {
 
   return {
     appVersion: Constants.expoConfig?.version ?? 'unknown',
-    openSqliteClient: () => openDatabaseAsync(DATABASE_NAME),
+    openSqliteClient,
     keyValueStorage: AsyncStorage,
     clock: { getNow: () => new Date() },
     lifecycle: appLifecycle,
     generateId: randomUUID,
     getLocaleSettings,
+    setNativeTheme: (theme) =>
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     haptics,
     notifier: createNotifier(AsyncStorage),
     calendar: systemCalendar,

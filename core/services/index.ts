@@ -27,6 +27,8 @@ export interface Services {
   lifecycle: AppLifecycle;
   generateId(): string;
   getLocaleSettings(): LocaleSettings;
+  /** Themes what the system draws for the app: dialogs, menus and the window's background. */
+  setNativeTheme(theme: 'system' | 'light' | 'dark'): void;
   haptics: Haptics;
   notifier: Notifier;
   calendar: SystemCalendar;

@@ -123,6 +123,7 @@ export function createBrowserServices(options: PreviewOptions): Services {
     lifecycle: createLifecycle(),
     generateId: () => crypto.randomUUID(),
     getLocaleSettings: () => getLocaleSettings(options),
+    setNativeTheme: () => undefined,
     haptics: { play: () => undefined },
     notifier: createFakeNotifier(clock, 'ios', getPermission('notifications')),
     calendar: createCalendar(getPermission('calendar'), clock),

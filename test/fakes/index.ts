@@ -61,6 +61,7 @@ export function createFakeServices({
       timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
       ...locale,
     }),
+    setNativeTheme: (): void => undefined,
     haptics: createFakeHaptics(),
     notifier: createFakeNotifier(clock, platform, permission),
     calendar: createFakeCalendar(permission),

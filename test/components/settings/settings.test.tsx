@@ -14,6 +14,19 @@ test('an appearance setting survives a restart', async () => {
   expect(screen.getByRole('switch', { name: 'Time axis' })).toBeChecked();
 });
 
+test('the chosen theme also applies to the system’s dialogs', async () => {
+  const setNativeTheme = jest.fn();
+  await renderApp({
+    schedules: [buildSchedule()],
+    url: '/settings/appearance',
+    services: { setNativeTheme },
+  });
+
+  await pressControl('Dark', 'radio');
+
+  expect(setNativeTheme).toHaveBeenLastCalledWith('dark');
+});
+
 test('a setting that cannot be stored says so', async () => {
   const app = await renderApp({ schedules: [buildSchedule()], url: '/settings/appearance' });
   jest.spyOn(app.keyValueStorage, 'setItem').mockRejectedValue(new Error('disk is full'));
