@@ -70,6 +70,8 @@ const plugins: ExpoConfig['plugins'] = [
   './plugins/withoutTelemetry.ts',
   './plugins/withoutUnusedPermissions.ts',
   'expo-router',
+  // Android would mirror the app on an Arabic or Hebrew phone, and reverse the offsets of Week's pager.
+  ['expo-localization', { supportsRTL: false }],
   [
     'expo-splash-screen',
     {

@@ -143,6 +143,13 @@ describe('Android', () => {
     );
   });
 
+  test('is not mirrored on a phone with a right-to-left language', () => {
+    expect(config._internal.modResults.android.strings.resources.string).toContainEqual({
+      $: { name: 'ExpoLocalization_supportsRTL', translatable: 'false' },
+      _: 'false',
+    });
+  });
+
   test('opens the types that .fc and .ics files arrive with', () => {
     const fileFilter = application.activity[0]['intent-filter'].at(-1);
     expect(fileFilter.action.map(getName)).toEqual(['android.intent.action.VIEW']);
