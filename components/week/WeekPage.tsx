@@ -75,7 +75,8 @@ export const WeekPage = memo(function WeekPage(props: WeekPageProps) {
   );
 
   return (
-    <View aria-hidden={!isVisible} style={{ width, height }}>
+    // A collapsable view would re-attach its native children when `aria-hidden` changes in mid-swipe.
+    <View aria-hidden={!isVisible} collapsable={false} style={{ width, height }}>
       <View onLayout={({ nativeEvent }) => setHeaderHeight(Math.round(nativeEvent.layout.height))}>
         <PageNotice page={page} onShowWeek={onShowWeek} />
         <DayHeaders layout={layout} today={today} />

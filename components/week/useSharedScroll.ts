@@ -26,6 +26,10 @@ export function useSharedScroll(
     );
   }, [shared, isVisible]);
 
+  function shareOffset({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    if (isVisible) shared.setState({ offset: nativeEvent.contentOffset.y });
+  }
+
   return {
     ref,
     scrollEventThrottle: SCROLL_THROTTLE_MS,
@@ -34,8 +38,9 @@ export function useSharedScroll(
         shared.setState({ offset: getInitialOffset() });
       ref.current?.scrollTo({ y: shared.getState().offset ?? 0, animated: false });
     },
-    onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
-      if (isVisible) shared.setState({ offset: nativeEvent.contentOffset.y });
-    },
+    onScroll: shareOffset,
+    // Android's throttle drops the last scroll events, so these two report the final position.
+    onScrollEndDrag: shareOffset,
+    onMomentumScrollEnd: shareOffset,
   };
 }
