@@ -10,7 +10,7 @@ import { addDays, countDaysBetween, DAYS_PER_WEEK, type IsoDate } from '@/core/d
 import { useFormatter } from '@/core/locale';
 import { useServices } from '@/core/services/context';
 import { formatCount } from '@/core/text';
-import { removeChange, saveChange } from '@/domains/schedule/changeEdits';
+import { completeLastWeek, removeChange, saveChange } from '@/domains/schedule/changeEdits';
 import { useSchedule } from '@/domains/schedule/hooks';
 import { listOccurrences } from '@/domains/schedule/occurrences';
 import { type DaysOff, daysOffSchema } from '@/domains/schedule/schema';
@@ -18,8 +18,8 @@ import { getTermRange } from '@/domains/schedule/term';
 
 import { useChangeActions } from './useChangeActions';
 
-function hasWholeWeek({ date, endDate }: DaysOff): boolean {
-  return countDaysBetween(date, endDate) + 1 >= DAYS_PER_WEEK;
+function countWholeWeeks({ date, endDate }: DaysOff): number {
+  return Math.floor((countDaysBetween(date, endDate) + 1) / DAYS_PER_WEEK);
 }
 
 function DaysOffEffect({ daysOff }: { daysOff: DaysOff }) {
@@ -33,7 +33,7 @@ function DaysOffEffect({ daysOff }: { daysOff: DaysOff }) {
       title={`${formatCount(classCount, 'class falls', 'classes fall')} on these days`}
       message={
         daysOff.skipsWeeks
-          ? `Later weeks move back, and the term ends on ${termEnd}.`
+          ? `Week numbers pause for ${formatCount(countWholeWeeks(daysOff), 'week')}, and the term ends on ${termEnd}.`
           : 'No class reminder rings on a day off.'
       }
     />
@@ -41,7 +41,7 @@ function DaysOffEffect({ daysOff }: { daysOff: DaysOff }) {
 }
 
 export function DaysOffEditor({ stored }: { stored: DaysOff | null }) {
-  const { timetable } = useSchedule();
+  const schedule = useSchedule();
   const today = useToday();
   const { generateId } = useServices();
   const { save } = useChangeActions();
@@ -49,14 +49,14 @@ export function DaysOffEditor({ stored }: { stored: DaysOff | null }) {
     daysOffSchema,
     stored ?? {
       id: generateId(),
-      timetableId: timetable.id,
+      timetableId: schedule.timetable.id,
       kind: 'daysOff',
       name: '',
       date: today,
       endDate: today,
       skipsWeeks: false,
     },
-    save,
+    (daysOff) => save(completeLastWeek(schedule, daysOff)),
   );
 
   function setFirstDay(date: IsoDate) {
@@ -67,11 +67,12 @@ export function DaysOffEditor({ stored }: { stored: DaysOff | null }) {
   }
 
   function setLastDay(endDate: IsoDate) {
-    update({ endDate, skipsWeeks: values.skipsWeeks && hasWholeWeek({ ...values, endDate }) });
+    const weekCount = countWholeWeeks(completeLastWeek(schedule, { ...values, endDate }));
+    update({ endDate, skipsWeeks: values.skipsWeeks && weekCount > 0 });
   }
 
   function setSkipsWeeks(skipsWeeks: boolean) {
-    const needsExtending = skipsWeeks && !hasWholeWeek(values);
+    const needsExtending = skipsWeeks && countWholeWeeks(values) < 1;
     update({
       skipsWeeks,
       endDate: needsExtending ? addDays(values.date, DAYS_PER_WEEK - 1) : values.endDate,
@@ -107,7 +108,9 @@ export function DaysOffEditor({ stored }: { stored: DaysOff | null }) {
           onChange={setSkipsWeeks}
         />
       </ListGroup>
-      {values.endDate >= values.date && <DaysOffEffect daysOff={values} />}
+      {values.endDate >= values.date && (
+        <DaysOffEffect daysOff={completeLastWeek(schedule, values)} />
+      )}
     </FormScreen>
   );
 }

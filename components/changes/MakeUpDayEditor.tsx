@@ -14,7 +14,7 @@ import { useFormatter } from '@/core/locale';
 import { useServices } from '@/core/services/context';
 import { formatList } from '@/core/text';
 import { moveClassDay, removeChange, saveChange } from '@/domains/schedule/changeEdits';
-import { getClassDay } from '@/domains/schedule/classDays';
+import { hasOwnClasses } from '@/domains/schedule/classDays';
 import { useSchedule } from '@/domains/schedule/hooks';
 import { listOccurrences } from '@/domains/schedule/occurrences';
 import { type MakeUpDay, makeUpDaySchema, type Schedule } from '@/domains/schedule/schema';
@@ -25,11 +25,11 @@ function listCourseNames(schedule: Schedule, date: IsoDate): string[] {
   return [...new Set(occurrences.map(({ course }) => course.name))];
 }
 
-function MakeUpEffect({ makeUpDay }: { makeUpDay: MakeUpDay }) {
-  const schedule = useSchedule();
+/** `schedule` does not hold `makeUpDay`. */
+function MakeUpEffect({ schedule, makeUpDay }: { schedule: Schedule; makeUpDay: MakeUpDay }) {
   const { formatDate } = useFormatter();
   const names = listCourseNames(saveChange(schedule, makeUpDay), makeUpDay.date);
-  const replacedNames = listCourseNames(removeChange(schedule, makeUpDay.id), makeUpDay.date);
+  const replacedNames = listCourseNames(schedule, makeUpDay.date);
   return (
     <Banner
       title={`${formatDate(makeUpDay.date)} will have ${formatList(names) || 'no classes'}`}
@@ -40,13 +40,23 @@ function MakeUpEffect({ makeUpDay }: { makeUpDay: MakeUpDay }) {
 
 export function MakeUpDayEditor({ stored }: { stored: MakeUpDay | null }) {
   const schedule = useSchedule();
-  const timetableId = schedule.timetable.id;
   const today = useToday();
   const { formatDate } = useFormatter();
   const { generateId } = useServices();
   const { saveEdit } = useSave();
-  const [takesSourceOff, setTakesSourceOff] = useState(!stored);
-  const isTaught = (date: IsoDate) => getClassDay(schedule, date).daysOff === null;
+  const baseSchedule = stored ? removeChange(schedule, stored.id) : schedule;
+  const [takesSourceOff, setTakesSourceOff] = useState(
+    !stored || !hasOwnClasses(schedule, stored.sourceDate),
+  );
+
+  function saveMakeUpDay(makeUpDay: MakeUpDay): boolean {
+    return saveEdit(makeUpDay.timetableId, (current) => {
+      const base = removeChange(current, makeUpDay.id);
+      return takesSourceOff && hasOwnClasses(base, makeUpDay.sourceDate)
+        ? moveClassDay(base, makeUpDay, generateId())
+        : saveChange(base, makeUpDay);
+    });
+  }
 
   const { values, update, errors, screenProps } = useEditorForm(
     makeUpDaySchema.refine(({ sourceDate }) => getWeekNumber(schedule, sourceDate) !== null, {
@@ -55,17 +65,12 @@ export function MakeUpDayEditor({ stored }: { stored: MakeUpDay | null }) {
     }),
     stored ?? {
       id: generateId(),
-      timetableId,
+      timetableId: schedule.timetable.id,
       kind: 'makeUpDay',
       date: addDays(today, 1),
       sourceDate: today,
     },
-    (makeUpDay) =>
-      saveEdit(timetableId, (current) =>
-        takesSourceOff && isTaught(makeUpDay.sourceDate)
-          ? moveClassDay(current, makeUpDay, generateId())
-          : saveChange(current, makeUpDay),
-      ),
+    saveMakeUpDay,
   );
 
   return (
@@ -86,7 +91,7 @@ export function MakeUpDayEditor({ stored }: { stored: MakeUpDay | null }) {
           onChange={(sourceDate) => update({ sourceDate })}
           error={errors.sourceDate?.message}
         />
-        {isTaught(values.sourceDate) && (
+        {hasOwnClasses(baseSchedule, values.sourceDate) && (
           <SwitchRow
             title={`Take ${formatDate(values.sourceDate)} off`}
             subtitle="Otherwise the classes are on both days"
@@ -95,7 +100,7 @@ export function MakeUpDayEditor({ stored }: { stored: MakeUpDay | null }) {
           />
         )}
       </ListGroup>
-      <MakeUpEffect makeUpDay={values} />
+      <MakeUpEffect schedule={baseSchedule} makeUpDay={values} />
     </FormScreen>
   );
 }

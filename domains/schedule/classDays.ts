@@ -37,6 +37,12 @@ export function getClassDay(schedule: Schedule, date: IsoDate): ClassDay {
   };
 }
 
+/** False for days off, and for a make-up day, which has the classes of another date. */
+export function hasOwnClasses(schedule: Schedule, date: IsoDate): boolean {
+  const { daysOff, makeUpDay } = getClassDay(schedule, date);
+  return daysOff === null && makeUpDay === null;
+}
+
 /** Whether the session's pattern falls on the day, days off aside. */
 export function isScheduledOn(session: Session, { weekday, weekNumber }: ClassDay): boolean {
   return session.weekday === weekday && weekNumber !== null && session.weeks.includes(weekNumber);

@@ -98,6 +98,18 @@ test('a week that does not count previews the new end of the term', async () => 
   expect(await screen.findByText(/the term ends on Sun, 31 Jan 2027/)).toBeOnTheScreen();
 });
 
+test('a break from Monday to the second Friday pauses the week numbers for two weeks', async () => {
+  const app = await renderMath('/changes/days-off');
+  await enterText('Name', 'Winter break');
+  await pickValue(app, 'Last day', new Date(2026, 8, 18));
+  await pressControl('Doesn’t count as a teaching week', 'switch');
+
+  await pressControl('Save');
+  await app.setNow(new Date(2026, 8, 21, 7, 0));
+
+  expect(screen.getByText('Mon 21 Sept · Week 1 of 20')).toBeOnTheScreen();
+});
+
 test('a failed write keeps the form and says so', async () => {
   const app = await renderMath('/changes/days-off');
   await enterText('Name', 'Labour Day');
@@ -118,6 +130,19 @@ test('a make-up Sunday shows Monday’s class in Today', async () => {
   await app.setNow(new Date(2026, 8, 20, 7, 0));
 
   expect(screen.getByRole('button', { name: /^Math · Next .* Make-up$/ })).toBeOnTheScreen();
+});
+
+test('giving a make-up day another source date returns the classes of the first', async () => {
+  const app = await renderMath('/changes');
+  await pressControl(/^Make-up day, A day/);
+  await pressControl('Save');
+  await pressControl(/^Make-up day, Tue 8 Sept/);
+
+  await pickValue(app, 'Classes of', new Date(2026, 8, 9));
+  await pressControl('Save');
+  await app.restart();
+
+  expect(screen.getByText('Next · 08:00–09:40')).toBeOnTheScreen();
 });
 
 test('a change is removed from the list of changes', async () => {
