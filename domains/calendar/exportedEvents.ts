@@ -1,5 +1,5 @@
 import { indexById, listIntegers } from '@/core/collections';
-import { type IsoDate, isInRange, toIsoDate } from '@/core/dates';
+import { getStartInstant, type IsoDate, isInRange, toIsoDate } from '@/core/dates';
 import type { CalendarEvent, SystemCalendar } from '@/core/services/systemCalendar';
 import type { Schedule } from '@/domains/schedule/schema';
 import { getTermRange } from '@/domains/schedule/term';
@@ -37,14 +37,20 @@ export async function findExportedEvents(
   });
 }
 
-/** Whether `events` are exactly what exporting `schedule` would write. */
-export function isExportCurrent(schedule: Schedule, events: readonly Marker[]): boolean {
-  const joinChecksums = (rows: readonly { checksum: string }[]) =>
-    rows
-      .map(({ checksum }) => checksum)
-      .sort()
-      .join();
-  return joinChecksums(events) === joinChecksums(planEvents(schedule));
+function getEventKey(checksum: string, start: Date): string {
+  return `${checksum}:${start.getTime()}`;
+}
+
+/**
+ * Whether `events` are exactly what exporting `schedule` would write. A checksum covers only
+ * wall-clock times, so the start instant reveals an export from another time zone.
+ */
+export function isExportCurrent(schedule: Schedule, events: readonly ExportedEvent[]): boolean {
+  const actualKeys = events.map(({ checksum, start }) => getEventKey(checksum, start));
+  const expectedKeys = planEvents(schedule).map(({ checksum, occurrence }) =>
+    getEventKey(checksum, getStartInstant(occurrence)),
+  );
+  return actualKeys.sort().join() === expectedKeys.sort().join();
 }
 
 /**

@@ -11,7 +11,7 @@ import { createScheduleStore } from '@/domains/schedule/store';
 import { applyRandomEdit, randomEditArbitrary } from '@/test/builders/randomEdits';
 import { buildSchedule } from '@/test/builders/schedule';
 import { createFakeServices } from '@/test/fakes';
-import { describeInTimeZones } from '@/test/support/timeZones';
+import { describeInTimeZones, setTimeZone } from '@/test/support/timeZones';
 
 const math = buildSchedule();
 const DENTIST = { title: 'Dentist', start: new Date(2026, 8, 9, 9), end: new Date(2026, 8, 9, 10) };
@@ -49,6 +49,15 @@ describeInTimeZones(['America/New_York'], (timeZone) => {
       { start: new Date('2026-10-26T12:00Z'), timeZone },
       { start: new Date('2026-11-02T13:00Z'), timeZone },
     ]);
+  });
+
+  test('an export is out of date once the phone is in another time zone', async () => {
+    const { exporter } = await createPhone([math], timeZone);
+    await exporter.exportEvents(math);
+
+    setTimeZone('Europe/Berlin');
+
+    expect((await exporter.readState(math)).status).toBe('outOfDate');
   });
 });
 
