@@ -1,8 +1,10 @@
 import { useState } from 'react';
 
 import { useSave } from '@/components/schedule/useSave';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useToast } from '@/components/ui/Toast';
 import { formatCount } from '@/core/text';
@@ -16,6 +18,7 @@ interface DeleteTimetableSheetProps {
   onClose: () => void;
 }
 
+/** It stays open after a failure. The caller unmounts it once the timetable is gone. */
 export function DeleteTimetableSheet({ timetable, onClose }: DeleteTimetableSheetProps) {
   const store = useScheduleStore();
   const { reportWrite } = useSave();
@@ -23,6 +26,7 @@ export function DeleteTimetableSheet({ timetable, onClose }: DeleteTimetableShee
   const { showToast } = useToast();
   const [schedule] = useState(() => store.getSchedule(timetable.id));
   const [removesEvents, setRemovesEvents] = useState(true);
+  const [isRemovingEvents, setIsRemovingEvents] = useState(false);
   const { state } = useExportState(schedule);
   const eventCount = state && 'eventCount' in state ? state.eventCount : 0;
   const contents = describeContents(schedule);
@@ -30,7 +34,9 @@ export function DeleteTimetableSheet({ timetable, onClose }: DeleteTimetableShee
   async function deleteTimetable() {
     // The events go first: without the timetable, the student could not retry their removal.
     if (eventCount > 0 && removesEvents) {
+      setIsRemovingEvents(true);
       const removal = await exporter.removeEvents(schedule);
+      setIsRemovingEvents(false);
       if (removal.status === 'failed') {
         showToast({
           message: 'Couldn’t remove the calendar events, so the timetable was kept.',
@@ -45,13 +51,31 @@ export function DeleteTimetableSheet({ timetable, onClose }: DeleteTimetableShee
     reportWrite(result, { message, isDeletion: true });
   }
 
+  if (isRemovingEvents) {
+    return (
+      <Sheet title={`Deleting ${timetable.name}`} onClose={onClose}>
+        <LoadingState label="Removing calendar events" />
+      </Sheet>
+    );
+  }
+
+  const footer = (
+    <>
+      <Button
+        label="Delete timetable"
+        variant="destructive"
+        // Until the calendar is read, a deletion could leave events behind without asking.
+        isDisabled={state === null}
+        onPress={() => void deleteTimetable()}
+      />
+      <Button label="Cancel" variant="secondary" onPress={onClose} />
+    </>
+  );
   return (
-    <ConfirmSheet
+    <Sheet
       title={`Delete ${timetable.name}?`}
       message={`${contents ? `Its ${contents} will be deleted too` : 'It has no courses'}. This cannot be undone.`}
-      confirmLabel="Delete timetable"
-      isDestructive
-      onConfirm={() => void deleteTimetable()}
+      footer={footer}
       onClose={onClose}
     >
       {eventCount > 0 && (
@@ -63,6 +87,6 @@ export function DeleteTimetableSheet({ timetable, onClose }: DeleteTimetableShee
           />
         </ListGroup>
       )}
-    </ConfirmSheet>
+    </Sheet>
   );
 }

@@ -23,8 +23,12 @@ interface OpenSheet {
 export function TimetableListScreen() {
   const timetables = useTimetables();
   const contentStyle = useScreenContentStyle();
-  const [sheet, setSheet] = useState<OpenSheet | null>(null);
-  const closeSheet = () => setSheet(null);
+  const [requestedSheet, setRequestedSheet] = useState<OpenSheet | null>(null);
+  // A deletion that removes calendar events can finish while any sheet of its timetable is open.
+  const sheet = timetables.some(({ id }) => id === requestedSheet?.timetable.id)
+    ? requestedSheet
+    : null;
+  const closeSheet = () => setRequestedSheet(null);
 
   return (
     <Screen>
@@ -35,7 +39,7 @@ export function TimetableListScreen() {
         renderItem={({ item: timetable }) => (
           <TimetableCard
             timetable={timetable}
-            onPress={() => setSheet({ kind: 'actions', timetable })}
+            onPress={() => setRequestedSheet({ kind: 'actions', timetable })}
           />
         )}
         ListFooterComponent={
@@ -50,8 +54,8 @@ export function TimetableListScreen() {
       {sheet?.kind === 'actions' && (
         <TimetableActionsSheet
           timetable={sheet.timetable}
-          onRename={() => setSheet({ ...sheet, kind: 'rename' })}
-          onDelete={() => setSheet({ ...sheet, kind: 'delete' })}
+          onRename={() => setRequestedSheet({ ...sheet, kind: 'rename' })}
+          onDelete={() => setRequestedSheet({ ...sheet, kind: 'delete' })}
           onClose={closeSheet}
         />
       )}

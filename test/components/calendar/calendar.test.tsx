@@ -107,6 +107,29 @@ test('deleting a timetable offers to remove its events', async () => {
   expect(app.calendar.getEvents()).toEqual([]);
 });
 
+test('deleting a timetable waits until its events are counted', async () => {
+  const app = await renderCalendarSettings({ url: '/settings/timetables', permission: 'granted' });
+  jest.spyOn(app.calendar, 'findCalendarIds').mockReturnValue(new Promise(() => undefined));
+
+  await pressControl(/Autumn 2026/);
+  await pressControl(/^Delete/);
+
+  expect(screen.getByRole('button', { name: 'Delete timetable' })).toBeDisabled();
+});
+
+test('deleting a timetable shows progress while its events are removed', async () => {
+  const app = await renderCalendarSettings();
+  await pressControl('Export');
+  await openRoute('/settings/timetables');
+  await pressControl(/Autumn 2026/);
+  await pressControl(/^Delete/);
+  jest.spyOn(app.calendar, 'deleteEvent').mockReturnValue(new Promise(() => undefined));
+
+  await pressControl('Delete timetable');
+
+  expect(screen.getByText('Removing calendar events')).toBeOnTheScreen();
+});
+
 describe("the phone's own events", () => {
   async function renderWithDentist() {
     const app = await renderCalendarSettings();
