@@ -14,7 +14,7 @@ import { copySchedule } from '@/domains/schedule/copy';
 import type { Schedule } from '@/domains/schedule/schema';
 import { getTermRange } from '@/domains/schedule/term';
 import { renameTimetable } from '@/domains/timetable/termEdits';
-import { describePeriods, describeTermProgress } from '@/domains/timetable/wording';
+import { describeTermProgress, summarizePeriods } from '@/domains/timetable/wording';
 
 import { SetupScreen } from './SetupScreen';
 import { useTermForm } from './useTermForm';
@@ -48,7 +48,7 @@ export function FileSetup({ schedule, children }: PropsWithChildren<{ schedule: 
           <ListRow
             icon={Clock}
             title="Periods"
-            subtitle={describePeriods(schedule.periods, formatter)}
+            subtitle={summarizePeriods(schedule.periods, formatter)}
           />
         </ListGroup>
       </Section>

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { z } from 'zod';
+import { shallow } from 'zustand/shallow';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -23,12 +24,17 @@ interface GeneratePeriodsFormProps {
   periods: readonly PeriodTimes[];
   /** Why the caller cannot take the generated periods, if it cannot. */
   findRefusal?: (periods: PeriodTimes[]) => string | null;
+  onDirtyChange: (isDirty: boolean) => void;
   onSubmit: (periods: PeriodTimes[]) => void;
 }
 
 /** The content of a sheet that fills the day with equal periods. */
-export function GeneratePeriodsForm({ periods, findRefusal, onSubmit }: GeneratePeriodsFormProps) {
+export function GeneratePeriodsForm(props: GeneratePeriodsFormProps) {
+  const { periods, findRefusal, onDirtyChange, onSubmit } = props;
   const [pattern, setPattern] = useState(() => inferPeriodPattern(periods));
+  const isDirty = !shallow(pattern, inferPeriodPattern(periods));
+  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
+
   const { error } = periodPatternSchema.safeParse(pattern);
   const errors = error ? z.flattenError(error).fieldErrors : {};
   const generated = error ? null : generatePeriodTimes(pattern);

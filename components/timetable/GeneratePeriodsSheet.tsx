@@ -1,5 +1,7 @@
+import { useState } from 'react';
+
 import { useSave } from '@/components/schedule/useSave';
-import { Sheet } from '@/components/ui/Sheet';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { useServices } from '@/core/services/context';
 import { formatCount } from '@/core/text';
 import type { Schedule } from '@/domains/schedule/schema';
@@ -21,6 +23,7 @@ interface GeneratePeriodsSheetProps {
 export function GeneratePeriodsSheet({ schedule, onClose }: GeneratePeriodsSheetProps) {
   const { generateId } = useServices();
   const { saveEdit } = useSave();
+  const [isDirty, setIsDirty] = useState(false);
 
   function findRefusal(times: PeriodTimes[]): string | null {
     const courses = listBlockingCourses(schedule, schedule.periods.slice(0, times.length));
@@ -36,16 +39,18 @@ export function GeneratePeriodsSheet({ schedule, onClose }: GeneratePeriodsSheet
   }
 
   return (
-    <Sheet
+    <FormSheet
       title="Generate periods"
       message="Replaces the list. Classes keep their period numbers."
+      isDirty={isDirty}
       onClose={onClose}
     >
       <GeneratePeriodsForm
         periods={schedule.periods}
         findRefusal={findRefusal}
+        onDirtyChange={setIsDirty}
         onSubmit={savePeriods}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
@@ -21,16 +21,18 @@ interface PeriodFormProps {
   schedule: Schedule;
   /** One of the schedule's periods, or a new one. */
   period: Period;
+  onDirtyChange: (isDirty: boolean) => void;
   onSave: (periods: Period[]) => void;
   /** Absent when the period cannot be removed. */
   onRemove?: (periods: Period[]) => void;
 }
 
 /** The content of the sheet that edits or adds a period. */
-export function PeriodForm({ schedule, period, onSave, onRemove }: PeriodFormProps) {
+export function PeriodForm({ schedule, period, onDirtyChange, onSave, onRemove }: PeriodFormProps) {
   const formatter = useFormatter();
   const draft = usePeriodDraft(schedule.periods, period);
   const [removalRefusal, setRemovalRefusal] = useState<string | null>(null);
+  useEffect(() => onDirtyChange(draft.isDirty), [draft.isDirty, onDirtyChange]);
 
   function handleRemove() {
     const remaining = removePeriod(schedule.periods, period.id);

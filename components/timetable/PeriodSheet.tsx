@@ -1,5 +1,7 @@
+import { useState } from 'react';
+
 import { useSave } from '@/components/schedule/useSave';
-import { Sheet } from '@/components/ui/Sheet';
+import { FormSheet } from '@/components/ui/FormSheet';
 import type { Schedule } from '@/domains/schedule/schema';
 import { applyPeriods } from '@/domains/timetable/periodEdits';
 import type { Period } from '@/domains/timetable/schema';
@@ -15,6 +17,7 @@ interface PeriodSheetProps {
 
 export function PeriodSheet({ schedule, period, onClose }: PeriodSheetProps) {
   const { saveEdit } = useSave();
+  const [isDirty, setIsDirty] = useState(false);
   const isNew = !schedule.periods.some(({ id }) => id === period.id);
   const canRemove = !isNew && schedule.periods.length > 1;
 
@@ -26,17 +29,19 @@ export function PeriodSheet({ schedule, period, onClose }: PeriodSheetProps) {
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={isNew ? 'New period' : `Period ${period.index}`}
       message={isNew ? 'Its start time decides where it goes in the day.' : null}
+      isDirty={isDirty}
       onClose={onClose}
     >
       <PeriodForm
         schedule={schedule}
         period={period}
+        onDirtyChange={setIsDirty}
         onSave={(periods) => savePeriods(periods, isNew ? 'Period added' : 'Period saved')}
         onRemove={canRemove ? (periods) => savePeriods(periods, 'Period removed', true) : undefined}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

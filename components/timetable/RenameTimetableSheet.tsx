@@ -3,8 +3,8 @@ import { useForm } from 'react-hook-form';
 
 import { useSave } from '@/components/schedule/useSave';
 import { Button } from '@/components/ui/Button';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { Sheet } from '@/components/ui/Sheet';
 import { type Timetable, timetableSchema } from '@/domains/timetable/schema';
 import { renameTimetable } from '@/domains/timetable/termEdits';
 
@@ -15,9 +15,9 @@ interface RenameTimetableSheetProps {
   onClose: () => void;
 }
 
-function RenameForm({ timetable, onClose }: RenameTimetableSheetProps) {
+export function RenameTimetableSheet({ timetable, onClose }: RenameTimetableSheetProps) {
   const { saveEdit } = useSave();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(nameSchema),
     defaultValues: { name: timetable.name },
   });
@@ -26,7 +26,7 @@ function RenameForm({ timetable, onClose }: RenameTimetableSheetProps) {
   });
 
   return (
-    <>
+    <FormSheet title="Rename timetable" isDirty={formState.isDirty} onClose={onClose}>
       <FormTextField
         control={control}
         name="name"
@@ -38,14 +38,6 @@ function RenameForm({ timetable, onClose }: RenameTimetableSheetProps) {
         onSubmitEditing={() => void saveName()}
       />
       <Button label="Save" onPress={() => void saveName()} />
-    </>
-  );
-}
-
-export function RenameTimetableSheet(props: RenameTimetableSheetProps) {
-  return (
-    <Sheet title="Rename timetable" onClose={props.onClose}>
-      <RenameForm {...props} />
-    </Sheet>
+    </FormSheet>
   );
 }

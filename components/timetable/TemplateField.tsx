@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { OptionRow } from '@/components/ui/OptionRow';
@@ -10,7 +11,7 @@ import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { useFormatter } from '@/core/locale';
 import type { PeriodTemplate } from '@/domains/timetable/templates';
-import { describePeriods } from '@/domains/timetable/wording';
+import { summarizePeriods } from '@/domains/timetable/wording';
 import { SPACING } from '@/tokens/layout';
 
 import { GeneratePeriodsForm } from './GeneratePeriodsForm';
@@ -25,8 +26,9 @@ interface TemplateFieldProps {
 export function TemplateField({ templates, value, onChange }: TemplateFieldProps) {
   const formatter = useFormatter();
   const [openSheet, setOpenSheet] = useState<'templates' | 'custom' | null>(null);
+  const [isCustomDirty, setIsCustomDirty] = useState(false);
   const closeSheet = () => setOpenSheet(null);
-  const summary = describePeriods(value.periods, formatter);
+  const summary = summarizePeriods(value.periods, formatter);
 
   function selectTemplate(template: PeriodTemplate) {
     closeSheet();
@@ -64,7 +66,7 @@ export function TemplateField({ templates, value, onChange }: TemplateFieldProps
             <OptionRow
               key={template.name}
               title={template.name}
-              subtitle={`${describePeriods(template.periods, formatter)}\n${template.origin}`}
+              subtitle={`${summarizePeriods(template.periods, formatter)}\n${template.origin}`}
               isChecked={template.name === value.name}
               onPress={() => selectTemplate(template)}
             />
@@ -72,12 +74,13 @@ export function TemplateField({ templates, value, onChange }: TemplateFieldProps
         </Sheet>
       )}
       {openSheet === 'custom' && (
-        <Sheet title="Custom periods" onClose={closeSheet}>
+        <FormSheet title="Custom periods" isDirty={isCustomDirty} onClose={closeSheet}>
           <GeneratePeriodsForm
             periods={value.periods}
+            onDirtyChange={setIsCustomDirty}
             onSubmit={(periods) => selectTemplate({ name: 'Custom', origin: 'Your own', periods })}
           />
-        </Sheet>
+        </FormSheet>
       )}
     </Section>
   );

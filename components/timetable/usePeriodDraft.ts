@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { z } from 'zod';
+import { shallow } from 'zustand/shallow';
 
 import { getBreakDuration, upsertPeriod } from '@/domains/timetable/periodEdits';
 import {
@@ -34,6 +35,7 @@ export function usePeriodDraft(periods: readonly Period[], period: Period) {
     shift: next && previousNext ? getPeriodStart(next) - getPeriodStart(previousNext) : 0,
     fieldErrors: error ? z.flattenError(error).fieldErrors : {},
     issue,
+    isDirty: !shallow(draft, period),
     isValid: !error && !issue,
     setStart: (start: string) => setDraft({ ...draft, start }),
     setDuration: (durationMin: number) => setDraft({ ...draft, durationMin }),

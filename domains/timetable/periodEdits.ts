@@ -93,10 +93,9 @@ export function upsertPeriod(
   { movesLaterPeriods = false } = {},
 ): Period[] {
   const others = periods.filter(({ id }) => id !== period.id);
-  const isNew = others.length === periods.length;
-  const offset = isNew
-    ? others.filter(({ start }) => start < period.start).length
-    : period.index - 1;
+  const storedOffset = periods.findIndex(({ id }) => id === period.id);
+  const offset =
+    storedOffset === -1 ? others.filter(({ start }) => start < period.start).length : storedOffset;
 
   const later = others.slice(offset);
   const shift = movesLaterPeriods && later[0] ? period.breakAfterMin - getGap(period, later[0]) : 0;

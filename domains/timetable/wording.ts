@@ -18,7 +18,7 @@ export function formatPeriodTimes(first: PeriodTimes, formatter: Formatter, last
 }
 
 /** "9 periods of 50 min · 09:00–17:50" */
-export function describePeriods(periods: readonly PeriodTimes[], formatter: Formatter): string {
+export function summarizePeriods(periods: readonly PeriodTimes[], formatter: Formatter): string {
   const [first] = periods;
   if (!first) return 'No periods';
   const count = formatCount(periods.length, 'period');

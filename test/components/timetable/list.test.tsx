@@ -56,6 +56,15 @@ it('keeps the typed name when renaming fails', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Exchange term');
 });
 
+it('asks before closing the rename sheet with a typed name', async () => {
+  await openList();
+  await chooseAction('Spring 2027', 'Rename');
+  await enterText('Name', 'Exchange term');
+  await pressControl('Close');
+  await pressControl('Keep editing');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Exchange term');
+});
+
 it('duplicates a timetable with its courses, as an inactive one', async () => {
   const app = await openList();
   await chooseAction('Autumn 2026', 'Duplicate');

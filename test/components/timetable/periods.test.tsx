@@ -156,3 +156,23 @@ describe('Generate', () => {
     expect(getButton('Use these periods')).toBeDisabled();
   });
 });
+
+describe.each([
+  ['a period', /^Period 1,/],
+  ['Generate', /^Generate/],
+])('closing the sheet of %s', (_, rowName) => {
+  it('asks when a value was typed', async () => {
+    await openPeriods();
+    await pressControl(rowName);
+    await enterText('Duration', '50');
+    await pressControl('Close');
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  it('does not ask when nothing changed', async () => {
+    await openPeriods();
+    await pressControl(rowName);
+    await pressControl('Close');
+    expect(screen.queryByLabelText('Duration')).toBeNull();
+  });
+});
