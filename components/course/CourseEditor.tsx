@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { useSave } from '@/components/schedule/useSave';
@@ -25,7 +25,11 @@ interface CourseEditorProps {
 
 export function CourseEditor({ initialDraft, isNew }: CourseEditorProps) {
   const { course } = initialDraft;
-  const schedule = useSchedule();
+  const activeSchedule = useSchedule();
+  const [initialSchedule] = useState(activeSchedule);
+  // An import above the editor can activate a timetable whose periods do not fit the draft.
+  const schedule =
+    activeSchedule.timetable.id === course.timetableId ? activeSchedule : initialSchedule;
   const { saveEdit } = useSave();
   const resolver = useMemo(() => zodResolver(createCourseDraftSchema(schedule)), [schedule]);
   const { control, handleSubmit, formState } = useForm<CourseDraft>({

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildSchedule } from '@/test/builders/schedule';
-import { enterText, pressControl } from '@/test/support/controls';
+import { enterText, openRoute, pressControl } from '@/test/support/controls';
 import { renderApp } from '@/test/support/renderApp';
 import { readStoredSchedule } from '@/test/support/storedSchedule';
 
@@ -132,4 +132,20 @@ test('"Same as the course" clears the room of a class time', async () => {
   await pressControl('Save');
 
   expect((await readStoredSchedule(app)).sessions[1].classroom).toBeNull();
+});
+
+test('an open editor survives a switch to a timetable with fewer periods', async () => {
+  const spring = buildSchedule({
+    timetable: { id: 'spring', name: 'Spring 2027' },
+    periods: [{}],
+    courses: [],
+  });
+  await renderApp({ schedules: [schedule, spring], url: '/course/physics/edit' });
+  await openRoute('/settings/timetables');
+
+  await pressControl(/^Spring 2027,/);
+  await pressControl(/^Set active/);
+  await pressControl('Back');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Physics');
 });

@@ -29,16 +29,16 @@ test('a name and Save store a course in the tapped cell for every week', async (
   ]);
 });
 
-test('a new course takes the least-used colour and the icon that its name suggests', async () => {
+test.each([
+  ['its name without outer spaces', { name: 'Physics' }],
+  ['the least-used colour', { color: '#10B981' }],
+  ['the icon that its name suggests', { icon: 'atom' }],
+])('a new course takes %s', async (_, expected) => {
   const app = await openEditor('  Physics ');
 
   await pressControl('Save');
 
-  expect((await readStoredSchedule(app)).courses[1]).toMatchObject({
-    name: 'Physics',
-    color: '#10B981',
-    icon: 'atom',
-  });
+  expect((await readStoredSchedule(app)).courses[1]).toMatchObject(expected);
 });
 
 test('a picked icon stays when the name changes', async () => {
@@ -102,11 +102,18 @@ test('a blank name is refused beside its field', async () => {
   expect(screen.getByText('Enter a name for the course')).toBeOnTheScreen();
 });
 
-test('an overlap is named at once and can be saved anyway', async () => {
+test('an overlap is named before saving', async () => {
+  await openEditor();
+
+  await pressControl('Monday', 'radio');
+
+  expect(screen.getByText('Overlaps Math in weeks 1–16')).toBeOnTheScreen();
+});
+
+test('an overlap can be saved anyway', async () => {
   const app = await openEditor();
 
   await pressControl('Monday', 'radio');
-  expect(screen.getByText('Overlaps Math in weeks 1–16')).toBeOnTheScreen();
   await pressControl('Save anyway');
 
   expect((await readStoredSchedule(app)).courses).toHaveLength(2);
