@@ -7,6 +7,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { StatusLabel, type StatusLabelProps } from '@/components/ui/StatusLabel';
+import { useIsLargeText } from '@/components/ui/theme';
 import { useFormatter } from '@/core/locale';
 import { formatList } from '@/core/text';
 import { getCourseKey } from '@/domains/scan/drafts';
@@ -40,6 +41,7 @@ interface DraftRowProps {
 
 export function DraftRow({ entry, onOpenSheet }: DraftRowProps) {
   const { draft } = entry;
+  const isLargeText = useIsLargeText();
   const time = describeDraftTime(draft, useFormatter());
   const details = describeDraftDetails(draft);
   const statuses = listStatuses(entry);
@@ -47,7 +49,8 @@ export function DraftRow({ entry, onOpenSheet }: DraftRowProps) {
 
   return (
     <ListRow
-      title={time}
+      // Large text would otherwise wrap in the middle of the time range.
+      title={isLargeText ? time.replace(' · ', '\n') : time}
       subtitle={details}
       note={statuses.map((status) => (
         <StatusLabel key={status.label} {...status} />

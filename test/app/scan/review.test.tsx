@@ -60,7 +60,7 @@ describe('the drafts', () => {
 describe('editing', () => {
   it('removes the flag', async () => {
     await openReview(WITH_MISREAD_CELL);
-    await pressButton(/^Phy\$1c5/);
+    await pressButton('Edit Phy$1c5');
     enterName('Psychology');
     await pressButton('Save');
     expect(listDraftLabels()).toContain('Psychology, Fri · 11:00–11:50');
@@ -85,7 +85,7 @@ describe('editing', () => {
 
   it('changes the day and the length', async () => {
     const app = await openReview();
-    await pressButton(/^History/);
+    await pressButton(/^History, Tue/);
     fireEvent.press(screen.getByRole('radio', { name: 'Friday' }));
     await pressButton('One period longer');
     await pressButton('Save');
@@ -95,7 +95,7 @@ describe('editing', () => {
 
   it('refuses an empty name', async () => {
     await openReview();
-    await pressButton(/^History/);
+    await pressButton(/^History, Tue/);
     enterName(' ');
     await pressButton('Save');
     expect(screen.getByText('Enter a name for the course')).toBeOnTheScreen();
@@ -103,7 +103,7 @@ describe('editing', () => {
 
   it('asks before typed text is lost', async () => {
     await openReview();
-    await pressButton(/^History/);
+    await pressButton(/^History, Tue/);
     enterName('Geography');
     await pressButton('Close');
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
