@@ -13,7 +13,7 @@ import { useFormatter } from '@/core/locale';
 import { joinDetails } from '@/core/text';
 import type { Course } from '@/domains/course/schema';
 import { useSchedule } from '@/domains/schedule/hooks';
-import { ALL_DATES, listOccurrences, type Occurrence } from '@/domains/schedule/occurrences';
+import { ALL_DATES, listCourseOccurrences, type Occurrence } from '@/domains/schedule/occurrences';
 
 import { OccurrenceActionsSheet } from './OccurrenceActionsSheet';
 
@@ -44,11 +44,8 @@ export function UpcomingClasses({ course }: { course: Course }) {
   const [selected, setSelected] = useState<Occurrence | null>(null);
 
   const occurrences = useMemo(() => {
-    const sessions = schedule.sessions.filter(({ courseId }) => courseId === course.id);
     const range = { start: today, end: ALL_DATES.end };
-    return listOccurrences({ ...schedule, sessions }, range, { includeCancelled: true }).filter(
-      (occurrence) => occurrence.course.id === course.id,
-    );
+    return listCourseOccurrences(schedule, course.id, range, { includeCancelled: true });
   }, [schedule, course.id, today]);
 
   return (

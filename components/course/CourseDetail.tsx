@@ -12,7 +12,7 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import type { IsoDate } from '@/core/dates';
 import type { CourseSummary } from '@/domains/course/search';
-import { listOccurrences } from '@/domains/schedule/occurrences';
+import { listCourseOccurrences } from '@/domains/schedule/occurrences';
 
 import { ClassTimes } from './ClassTimes';
 import { CourseHeading } from './CourseHeading';
@@ -32,8 +32,11 @@ export function CourseDetail({ summary, date }: CourseDetailProps) {
   const { isActive } = schedule.timetable;
   const selectedClasses =
     date && isActive
-      ? listOccurrences(schedule, { start: date, end: date }, { includeCancelled: true }).filter(
-          (occurrence) => occurrence.course.id === course.id,
+      ? listCourseOccurrences(
+          schedule,
+          course.id,
+          { start: date, end: date },
+          { includeCancelled: true },
         )
       : [];
 

@@ -9,7 +9,7 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 
 import type { StatusLabelProps } from '@/components/ui/StatusLabel';
 import { useClock } from '@/core/clock';
-import { getStartInstant, type TimeSpan } from '@/core/dates';
+import { getEndInstant, getStartInstant, type TimeSpan } from '@/core/dates';
 import { formatDuration } from '@/core/text';
 import type { OccurrenceVariant } from '@/domains/schedule/occurrences';
 import {
@@ -34,10 +34,18 @@ export const VARIANT_LABELS: Record<OccurrenceVariant, StatusLabelProps | null> 
   movedAway: { icon: ArrowRightLeft, label: 'Moved', tone: 'muted' },
 };
 
+/** "25 min left" while `span` is ongoing, and "in 25 min" before it. */
+export function formatCountdown(span: TimeSpan, now: Date): string {
+  return getOccurrenceStatus(span, now) === 'ongoing'
+    ? `${formatDuration(countMinutesUntil(getEndInstant(span), now))} left`
+    : `in ${formatDuration(countMinutesUntil(getStartInstant(span), now))}`;
+}
+
 /** The status of a class or an event, as a countdown while it is upcoming. */
 export function useStatusLabel(span: TimeSpan): StatusLabelProps {
   const status = useClock((now) => getOccurrenceStatus(span, now));
-  const minuteCount = useClock((now) => Math.max(0, countMinutesUntil(getStartInstant(span), now)));
-  if (status !== 'upcoming') return STATUS_LABELS[status];
-  return { ...STATUS_LABELS.upcoming, label: `in ${formatDuration(minuteCount)}` };
+  const countdown = useClock((now) =>
+    getOccurrenceStatus(span, now) === 'upcoming' ? formatCountdown(span, now) : null,
+  );
+  return countdown ? { ...STATUS_LABELS.upcoming, label: countdown } : STATUS_LABELS[status];
 }

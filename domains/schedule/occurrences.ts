@@ -3,13 +3,11 @@ import {
   addDays,
   compareTimeSpans,
   type DateRange,
-  getEndInstant,
   isInRange,
   type IsoDate,
   listDates,
   parseClockTime,
   type TimeSpan,
-  toIsoDate,
 } from '@/core/dates';
 import type { Course, Session } from '@/domains/course/schema';
 import { getSessionTimes } from '@/domains/course/sessionTimes';
@@ -210,15 +208,15 @@ export function findFirstOccurrence(
   );
 }
 
-/** The course's ongoing class, or else its next one. */
-export function findNextOccurrence(
+/** The classes of one course in `range`. It expands no session of another course. */
+export function listCourseOccurrences(
   schedule: Schedule,
   courseId: string,
-  now: Date,
-): Occurrence | null {
-  return findFirstOccurrence(
-    schedule,
-    toIsoDate(now),
-    (occurrence) => occurrence.course.id === courseId && getEndInstant(occurrence) > now,
+  range: DateRange,
+  { includeCancelled = false } = {},
+): Occurrence[] {
+  const sessions = schedule.sessions.filter((session) => session.courseId === courseId);
+  return listOccurrences({ ...schedule, sessions }, range, { includeCancelled }).filter(
+    ({ course }) => course.id === courseId,
   );
 }

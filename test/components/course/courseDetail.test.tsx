@@ -36,6 +36,12 @@ test('the next class takes the place of an ongoing one when it ends', async () =
   expect(screen.getByText('08:00–09:40 · Week 2')).toBeOnTheScreen();
 });
 
+test('the next class names its instructor when it has no room', async () => {
+  await openDetail({ course: { sessions: [{ instructor: 'Dr Chen' }] } });
+
+  expect(screen.getByText('Dr Chen')).toBeOnTheScreen();
+});
+
 test('a course whose weeks are over has no next class', async () => {
   await openDetail({ now: new Date(2027, 0, 4) });
 
