@@ -143,4 +143,13 @@ export const states: ScreenState[] = [
   { name: 'detail-not-found', route: '/course/deleted', query: TYPICAL },
   { name: 'list', route: '/settings/courses', query: TYPICAL },
   { name: 'list-edge-cases', route: '/settings/courses', query: EDGE_CASES },
+  {
+    name: 'list-empty',
+    route: '/timetable/new',
+    async steps(page) {
+      await page.getByRole('button', { name: 'Create timetable' }).click();
+      await page.getByRole('tab', { name: 'Settings' }).click();
+      await page.getByRole('button', { name: /^Courses/ }).click();
+    },
+  },
 ];

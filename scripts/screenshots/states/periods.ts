@@ -28,6 +28,14 @@ export const states: ScreenState[] = [
   },
   {
     ...screen,
+    name: 'edit-discard',
+    async steps(page) {
+      await overlapNextPeriod(page);
+      await pressButton(page, 'Close');
+    },
+  },
+  {
+    ...screen,
     name: 'remove-refused',
     async steps(page) {
       await pressButton(page, /^Period 1,/);

@@ -16,6 +16,14 @@ export const states: ScreenState[] = [
   { name: 'holiday', route: '/', query: { ...withChanges, now: '2027-02-16T09:00' } },
   { name: 'make-up-day', route: '/', query: { ...withChanges, now: '2027-01-30T07:30' } },
   { name: 'term-ended', route: '/', query: { ...typical, now: '2027-06-01T09:00' } },
+  {
+    name: 'no-courses',
+    route: '/timetable/new',
+    async steps(page) {
+      await page.getByRole('button', { name: 'Create timetable' }).click();
+      await page.getByRole('tab', { name: 'Today' }).click();
+    },
+  },
   { name: 'edge-cases', route: '/', query: { sample: 'edge-cases', now: '2027-01-11T09:00' } },
   { name: 'large', route: '/', query: { sample: 'large' } },
   {
