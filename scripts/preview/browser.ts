@@ -3,7 +3,13 @@ import path from 'node:path';
 
 import { type Browser, chromium } from 'playwright-core';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first, because it opens a page several times faster.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 function findChromium(): string {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
