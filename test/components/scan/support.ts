@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { openDatabase } from '@/core/database/open';
 import { createScheduleStore } from '@/domains/schedule/store';
 import { encodeBitmap } from '@/test/builders/scanCanvas';
 import { buildScanInput, type TableOptions } from '@/test/builders/scanTable';
 import { buildSchedule } from '@/test/builders/schedule';
+import { pressControl } from '@/test/support/controls';
 import { advanceTimers, renderApp } from '@/test/support/renderApp';
 
 /** The periods that `buildScanInput` prints. */
@@ -21,8 +22,9 @@ export const CELLS = [
 
 export const MISREAD_CELL = { text: 'Phy$1c5', day: 4, slot: 3 };
 
+/** Also runs the timers on which a scan yields between its stages. */
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
+  await pressControl(name);
   await advanceTimers(10);
 }
 
