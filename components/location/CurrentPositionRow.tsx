@@ -26,7 +26,7 @@ const FAILURES = {
 export function CurrentPositionRow({ onFound }: { onFound: (position: Coordinates) => void }) {
   const { links } = useServices();
   const { status, findPosition } = useCurrentPosition(onFound);
-  const settingsAction = { label: 'Open Settings', onPress: () => void links.openAppSettings() };
+  const settingsAction = { label: 'Open settings', onPress: () => void links.openAppSettings() };
 
   return (
     <>

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { ICON_SIZES } from '@/tokens/layout';
@@ -15,8 +16,16 @@ interface IconProps {
   color?: string;
 }
 
-/** Hidden from screen readers: the text or control beside it carries the meaning. */
-export function Icon({ icon: Glyph, size = 'medium', tone = 'text', color }: IconProps) {
+/**
+ * Hidden from screen readers: the text or control beside it carries the meaning. Memoized, because
+ * each icon is a tree of SVG components.
+ */
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 'medium',
+  tone = 'text',
+  color,
+}: IconProps) {
   const colors = useColors();
   return (
     <View aria-hidden>
@@ -27,4 +36,4 @@ export function Icon({ icon: Glyph, size = 'medium', tone = 'text', color }: Ico
       />
     </View>
   );
-}
+});

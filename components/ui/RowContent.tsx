@@ -88,5 +88,5 @@ const styles = StyleSheet.create({
   text: { flex: 1, gap: SPACING.xxs },
   titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   title: { flex: 1, minWidth: 0 },
-  value: { maxWidth: '45%', textAlign: 'right' },
+  value: { maxWidth: '50%', textAlign: 'right' },
 });

@@ -50,7 +50,11 @@ export function TextField(props: TextFieldProps) {
           {...inputProps}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[
+            styles.input,
+            !inputProps.value && styles.empty,
+            inputProps.multiline && styles.multiline,
+          ]}
         />
         {trailing}
       </View>
@@ -84,5 +88,7 @@ const useStyles = createStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  // Keeps a placeholder from reading as a value.
+  empty: { fontFamily: FONT_FAMILIES.medium },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
 }));

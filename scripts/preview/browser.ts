@@ -27,6 +27,8 @@ export function launchBrowser(): Promise<Browser> {
     executablePath: findChromium(),
     args: [
       '--disable-gpu',
+      // Phones do not snap glyphs to whole pixels, and text widths depend on it.
+      '--font-render-hinting=none',
       // Keeps the map's sandboxed iframe in the page's process. Under Jest, Playwright cannot click
       // inside an out-of-process frame.
       '--disable-site-isolation-trials',

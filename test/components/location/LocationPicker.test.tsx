@@ -114,7 +114,7 @@ describe('“Use where I am now”', () => {
   test('leads to Settings when the permission is denied', async () => {
     const app = await openPicker({ permission: 'denied' });
     await pressButton('Use where I am now');
-    await pressButton('Open Settings');
+    await pressButton('Open settings');
     expect(app.links.opened).toEqual([{ target: 'settings' }]);
   });
 
