@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactNode, useRef, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { DiscardPrompt } from './DiscardPrompt';
 import { FieldError } from './FieldError';
 import { StackHeader } from './Headers';
 import { Screen, ScreenFooter, useScreenContentStyle } from './Screen';
+import { useToast } from './Toast';
 import type { LeaveGuard } from './useLeaveGuard';
 
 interface FormScreenProps extends PropsWithChildren {
@@ -30,6 +31,9 @@ export function FormScreen(props: FormScreenProps) {
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const isSubmitting = useRef(false);
+  const { hideSuccessToast } = useToast();
+  // An Undo that is still on offer could remove the periods that the form refers to.
+  useEffect(() => hideSuccessToast(), [hideSuccessToast]);
 
   async function handleSubmit() {
     if (isSubmitting.current || guard.isLeaving) return;

@@ -31,6 +31,7 @@ import { IconButton } from './IconButton';
 import { useIsSheetCovered } from './SheetHost';
 import { Text } from './Text';
 import { createStyles } from './theme';
+import { useToast } from './Toast';
 
 const DISMISS_DRAG_DISTANCE = 80;
 
@@ -158,6 +159,9 @@ function SheetOverlay(props: SheetProps) {
  * sheet is hidden and keeps its state.
  */
 export function Sheet(props: SheetProps) {
+  const { hideSuccessToast } = useToast();
+  // An earlier toast would cover the sheet's buttons.
+  useEffect(() => hideSuccessToast(), [hideSuccessToast]);
   const isScreenFocused = useIsFocused();
   // A covered editor can ask to discard its changes, and that question must show.
   const [wasOpenedInFocus] = useState(isScreenFocused);

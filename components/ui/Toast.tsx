@@ -31,6 +31,8 @@ interface ToastControls {
   showToast: (toast: Toast) => void;
   /** Has no effect when another toast has replaced `toast`. */
   hideToast: (toast: Toast) => void;
+  /** Hides the toast that is showing, unless it reports an error. */
+  hideSuccessToast: () => void;
 }
 
 const [ToastContext, useToast] = createRequiredContext<ToastControls>('Toast');
@@ -85,6 +87,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
     () => ({
       showToast: setToast,
       hideToast: (hidden) => setToast((current) => (current === hidden ? null : current)),
+      hideSuccessToast: () => setToast((current) => (current?.isError ? current : null)),
     }),
     [],
   );

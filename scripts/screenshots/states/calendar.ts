@@ -10,8 +10,9 @@ async function pressButtons(page: Page, ...names: (string | RegExp)[]) {
 }
 
 async function changeExportedPeriods(page: Page) {
-  await pressButtons(page, /^Calendar/, 'Export', 'Back', /^Periods/, /^Period 1,/);
+  await pressButtons(page, /^Calendar/, 'Export', 'Back', /^Periods/, /^Period 2,/);
   await pressButtons(page, 'Decrease duration', 'Save', 'Back', /^Calendar/);
+  await page.getByRole('heading', { name: 'Out of date' }).waitFor();
 }
 
 /** A deleted timetable leaves its events to its copy, as a restore does. */

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { STORAGE_FAILED_MESSAGE } from '@/components/schedule/useSave';
 import { buildSchedule } from '@/test/builders/schedule';
-import { enterText, pickValue, pressControl } from '@/test/support/controls';
+import { enterText, openRoute, pickValue, pressControl } from '@/test/support/controls';
 import { renderApp } from '@/test/support/renderApp';
 
 const PERIODS_URL = '/settings/periods';
@@ -124,6 +124,17 @@ describe('removing a period', () => {
     await pressControl('Remove period');
     await pressControl('Undo');
     expect(getButton(/^Period 5, 14:00–14:45/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['a sheet', () => pressControl(/^Period 1,/)],
+    ['an editor', () => openRoute('/course/new')],
+  ])('can no longer be undone once %s is open', async (_, openForm) => {
+    await openPeriods();
+    await pressControl(/^Period 5,/);
+    await pressControl('Remove period');
+    await openForm();
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 
   it('is not offered for the only period', async () => {
