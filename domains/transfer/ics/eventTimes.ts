@@ -4,7 +4,7 @@ import { MINUTES_PER_DAY } from '@/core/dates';
 
 import { listRawValues } from './eventDetails';
 import { convertFloating, convertUtc, type ZoneConverter, type ZoneResolver } from './timeZones';
-import { getDayNumber, parseWallTime, type WallTime } from './wallTime';
+import { getDayNumber, getWallMinute, parseWallTime, type WallTime } from './wallTime';
 
 /** A DATE or DATE-TIME value, on the clock of its own zone. */
 export interface EventTime {
@@ -57,9 +57,19 @@ export function readDuration(event: ICAL.Component, start: EventTime, zones: Zon
   return Math.max(minDuration, Math.round(duration.toSeconds() / 60));
 }
 
-/** Whether an instance is one of `times`. A date stands for the instance on that day. */
+/** Gives a `time` that is a date the clock time and the zone of `start`. */
+export function fillClockTime(time: EventTime, start: EventTime): EventTime {
+  return time.isDate ? { ...start, wallTime: time.wallTime + getWallMinute(start.wallTime) } : time;
+}
+
+/**
+ * Whether an instance is one of `times`. A date stands for the instance on that day, and so does
+ * midnight on the clock of `start`, which is how some exporters write a date.
+ */
 export function createTimeMatcher(times: readonly EventTime[], start: EventTime) {
-  const isWholeDay = (time: EventTime) => time.isDate || start.isDate;
+  const isMidnight = ({ wallTime, convert }: EventTime) =>
+    getWallMinute(wallTime) === 0 && (convert === null || convert === start.convert);
+  const isWholeDay = (time: EventTime) => start.isDate || isMidnight(time);
   const days = new Set(times.filter(isWholeDay).map(({ wallTime }) => getDayNumber(wallTime)));
   const phoneTimes = new Set(times.map((time) => toPhoneTime(time, start)));
   return (instance: EventTime) =>

@@ -5,15 +5,18 @@ import { MINUTES_PER_DAY } from '@/core/dates';
 
 import { InvalidFileError } from '../parseResult';
 import { createLimitProblem } from '../problems';
+import { isTimingLine } from './contentLines';
 import { type EventDetails, readEventDetails, readText } from './eventDetails';
 import {
   createTimeMatcher,
   type EventTime,
+  fillClockTime,
   readDuration,
   readEventTimes,
   toPhoneTime,
 } from './eventTimes';
 import type { Remark, RemarkKind } from './notes';
+import { MALFORMED_LINE_PROPERTY } from './properties';
 import { isSupportedRule, isWeeklyOrDaily, iterateRule } from './recurrence';
 import type { ZoneResolver } from './timeZones';
 import { toWallTime, type WallTime } from './wallTime';
@@ -51,6 +54,12 @@ function listRules(event: ICAL.Component): ICAL.Recur[] {
     .filter((rule) => rule instanceof ICAL.Recur);
 }
 
+function listMalformedLines(event: ICAL.Component): string[] {
+  return event
+    .getAllProperties(MALFORMED_LINE_PROPERTY)
+    .map((property) => String(property.getFirstValue()));
+}
+
 function getRepetition(rules: readonly ICAL.Recur[]): Instance['repetition'] {
   if (rules.length === 0) return null;
   return rules.some(isWeeklyOrDaily) ? 'weekly' : 'other';
@@ -70,7 +79,7 @@ export function expandEvents(events: ICAL.Component[], zones: ZoneResolver, toda
   function listStarts(event: ICAL.Component, start: EventTime, rules: ICAL.Recur[]): EventTime[] {
     const starts = [
       ...(rules.length === 0 ? [start] : []),
-      ...readEventTimes(event, 'rdate', zones),
+      ...readEventTimes(event, 'rdate', zones).map((time) => fillClockTime(time, start)),
     ];
     const horizon = Math.max(today, start.wallTime) + HORIZON_MINUTES;
     startCount += starts.length;
@@ -96,11 +105,11 @@ export function expandEvents(events: ICAL.Component[], zones: ZoneResolver, toda
   function expandEvent(event: ICAL.Component, details: EventDetails): Instance[] | RemarkKind {
     if (details.isCancelled) return 'cancelled';
     const [start] = readEventTimes(event, 'dtstart', zones);
-    if (!start) return 'unreadable';
+    if (!start || listMalformedLines(event).some(isTimingLine)) return 'unreadable';
     const [original] = readEventTimes(event, 'recurrence-id', zones);
     // Some exporters copy the rule of the series into an event that replaces one instance.
     const rules = original ? [] : listRules(event);
-    if (!rules.every(isSupportedRule)) return 'unsupportedRule';
+    if (!rules.every(isSupportedRule) || event.hasProperty('exrule')) return 'unsupportedRule';
     const duration = readDuration(event, start, zones);
     if (start.wallTime < FIRST_TIME || start.wallTime + duration > LAST_TIME) return 'unreadable';
 
@@ -138,6 +147,7 @@ export function expandEvents(events: ICAL.Component[], zones: ZoneResolver, toda
     const result = tryExpandEvent(event, details);
     const addRemark = (kind: RemarkKind) => remarks.push({ kind, subject: details.title });
     if (typeof result === 'string') addRemark(result);
+    else if (event.hasProperty(MALFORMED_LINE_PROPERTY)) addRemark('malformedLine');
     if (details.isTextShortened) addRemark('shortened');
     if (event.getFirstProperty('recurrence-id')?.getParameter('range')) addRemark('rangeIgnored');
     return typeof result === 'string' ? [] : result;

@@ -36,6 +36,10 @@ const WORDINGS = {
     title: `${formatCount(count, 'task')} left out`,
     message: `Termbell imports only calendar events, so add ${names} yourself.`,
   }),
+  malformedLine: (_count, names) => ({
+    title: 'Some details were skipped',
+    message: `Part of the entry for ${names} isn’t in the .ics format. Check its dates and room.`,
+  }),
   rangeIgnored: (_count, names) => ({
     title: 'Check the later dates',
     message: `The file changes ${names} from one date onwards. Only that date was changed.`,

@@ -1,45 +1,64 @@
 import ICAL from 'ical.js';
 
-import { decodeText } from '../decodeText';
 import { InvalidFileError } from '../parseResult';
 import { PROBLEMS } from '../problems';
+import { listContentLines } from './contentLines';
+import { MALFORMED_LINE_PROPERTY } from './properties';
 
-const CARRIAGE_RETURN = 0x0d;
-const LINE_FEED = 0x0a;
-const SPACE = 0x20;
-const TAB = 0x09;
+/** RFC 7265: a name, properties and subcomponents. */
+type JCalComponent = [name: string, properties: unknown[], components: JCalComponent[]];
 
-/** Exporters fold lines by bytes, also inside a character, so unfolding comes before decoding. */
-function unfoldLines(bytes: Uint8Array): Uint8Array {
-  const unfolded = new Uint8Array(bytes.length);
-  let length = 0;
-  let start = 0;
-  for (let end = bytes.indexOf(LINE_FEED); end >= 0; end = bytes.indexOf(LINE_FEED, end + 1)) {
-    if (bytes[end + 1] !== SPACE && bytes[end + 1] !== TAB) continue;
-    const kept = bytes.subarray(start, bytes[end - 1] === CARRIAGE_RETURN ? end - 1 : end);
-    unfolded.set(kept, length);
-    length += kept.length;
-    start = end + 2;
-  }
-  unfolded.set(bytes.subarray(start), length);
-  return unfolded.subarray(0, length + bytes.length - start);
-}
+const DELIMITER_PATTERN = /^(BEGIN|END):([A-Z][\w-]*)$/i;
+const TOP_LEVEL_NAMES = ['vevent', 'vtodo', 'vtimezone'];
+/** Each costs an exception, so this bounds the time that a file of junk takes. */
+const MAX_MALFORMED_LINE_COUNT = 10_000;
 
-function parseComponent(text: string): ICAL.Component {
-  try {
-    return ICAL.Component.fromString(text);
-  } catch (cause) {
-    throw new InvalidFileError(PROBLEMS.damagedCalendar, { cause });
-  }
-}
-
-/** Joins the file's VCALENDARs, since it may have several. Throws `InvalidFileError`. */
+/**
+ * Joins the file's VCALENDARs, since it may have several. ical.js gets one line at a time, because
+ * it refuses a whole file for one malformed line. Throws `InvalidFileError`.
+ */
 export function parseCalendar(bytes: Uint8Array): ICAL.Component {
-  const text = decodeText(unfoldLines(bytes)).trim();
-  if (!/END:VCALENDAR$/i.test(text.slice(-20))) throw new InvalidFileError(PROBLEMS.cutOff);
-  const body = text.replace(/^(BEGIN|END):VCALENDAR[ \t]*$/gim, '');
-  const calendar = parseComponent(`BEGIN:VCALENDAR\n${body}\nEND:VCALENDAR`);
-  // ical.js lets a stray END close the calendar, and then returns a list of components.
-  if (calendar.name !== 'vcalendar') throw new InvalidFileError(PROBLEMS.damagedCalendar);
-  return calendar;
+  const calendar: JCalComponent = ['vcalendar', [], []];
+  const openComponents: JCalComponent[] = [];
+  const getCurrentComponent = () => openComponents.at(-1) ?? calendar;
+  let malformedLineCount = 0;
+
+  function beginComponent(name: string) {
+    // These never nest, so each also ends a component that lacks its END line.
+    if (TOP_LEVEL_NAMES.includes(name)) openComponents.length = 0;
+    const component: JCalComponent = [name, [], []];
+    getCurrentComponent()[2].push(component);
+    openComponents.push(component);
+  }
+
+  function endComponent(name: string) {
+    const index = openComponents.findLastIndex(([openName]) => openName === name);
+    if (index < 0) throw new InvalidFileError(PROBLEMS.damagedCalendar);
+    openComponents.length = index;
+  }
+
+  function parseProperty(line: string): unknown {
+    try {
+      return ICAL.parse.property(line);
+    } catch (cause) {
+      malformedLineCount += 1;
+      if (malformedLineCount > MAX_MALFORMED_LINE_COUNT) {
+        throw new InvalidFileError(PROBLEMS.damagedCalendar, { cause });
+      }
+      return [MALFORMED_LINE_PROPERTY, {}, 'text', line];
+    }
+  }
+
+  const lines = listContentLines(bytes);
+  const lastDelimiter = lines.findLast((line) => DELIMITER_PATTERN.test(line));
+  if (lastDelimiter?.toUpperCase() !== 'END:VCALENDAR') throw new InvalidFileError(PROBLEMS.cutOff);
+
+  for (const line of lines) {
+    const [, keyword, name] = DELIMITER_PATTERN.exec(line)?.map((part) => part.toLowerCase()) ?? [];
+    if (!name) getCurrentComponent()[1].push(parseProperty(line));
+    else if (name === 'vcalendar') openComponents.length = 0;
+    else if (keyword === 'begin') beginComponent(name);
+    else endComponent(name);
+  }
+  return new ICAL.Component(calendar);
 }

@@ -135,7 +135,7 @@ describe('the file', () => {
 
   test.each([
     ['This file is cut off or damaged', TEXT.slice(0, -30)],
-    ['This calendar is damaged', TEXT.replace('END:VEVENT', 'oops\r\nEND:VEVENT')],
+    ['This calendar is damaged', TEXT.replace('BEGIN:VEVENT', 'oops')],
     ['No classes in this calendar', buildCalendar()],
   ])('is refused with "%s"', (title, text) => {
     expect(parseText(text).problem.title).toBe(title);
