@@ -10,7 +10,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { ScreenScrollView } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
-import { useAssetText } from '@/domains/location/useAssetText';
+import { useAssetText } from '@/core/useAssetText';
 import { type Licence, parseLicences } from '@/domains/settings/licences';
 
 export function LicenceList() {

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Layers from 'lucide-react-native/icons/layers';
 import { memo } from 'react';
@@ -19,6 +18,7 @@ import { getSessionTimes } from '@/domains/course/sessionTimes';
 import { SPACING } from '@/tokens/layout';
 
 import { COURSE_ICONS } from './courseIcons';
+import { openCourse } from './courseLinks';
 import { HighlightedText } from './HighlightedText';
 
 interface CourseRowProps {
@@ -44,18 +44,11 @@ export const CourseRow = memo(function CourseRow({
   );
   const timetableName = showsTimetable ? schedule.timetable.name : null;
 
-  function openCourse() {
-    router.push({
-      pathname: '/course/[id]',
-      params: { id: course.id, timetableId: course.timetableId },
-    });
-  }
-
   return (
     <Card isFlush>
       <Touchable
         label={[course.name, details, times, timetableName].filter(Boolean).join(', ')}
-        onPress={openCourse}
+        onPress={() => openCourse(course.id, { timetableId: course.timetableId })}
         style={rowStyles.row}
       >
         {!isLargeText && <IconTile icon={COURSE_ICONS[course.icon]} color={course.color} />}

@@ -1,11 +1,10 @@
 import { FlatList } from 'react-native';
 
 import { COURSE_ICONS } from '@/components/course/courseIcons';
+import { openCourse } from '@/components/course/courseLinks';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Course } from '@/domains/course/schema';
-
-import { openCourse } from './openCourse';
 
 /** Past this, the sheet takes the screen's height and its list is virtualized. */
 const MAX_FITTED_ROW_COUNT = 8;

@@ -1,6 +1,7 @@
 import { type PropsWithChildren, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { openCourse } from '@/components/course/courseLinks';
 import { useIsLargeText } from '@/components/ui/theme';
 import type { MapContent } from '@/domains/location/mapMessages';
 import { useSchedule } from '@/domains/schedule/hooks';
@@ -8,7 +9,6 @@ import { SCREEN_INSET, SIZES, SPACING } from '@/tokens/layout';
 
 import { CourseChoiceSheet } from './CourseChoiceSheet';
 import { MapCanvas } from './MapCanvas';
-import { openCourse } from './openCourse';
 
 /** A map whose pins open their courses. The children go under it, unless large text needs the room. */
 export function CourseMap({ content, children }: PropsWithChildren<{ content: MapContent }>) {

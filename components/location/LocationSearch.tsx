@@ -13,10 +13,10 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionTitle } from '@/components/ui/Section';
 import { TextField } from '@/components/ui/TextField';
 import { useIsLargeText } from '@/components/ui/theme';
+import { useAssetText } from '@/core/useAssetText';
 import { formatPlace } from '@/domains/location/geography';
 import { parseLocationText } from '@/domains/location/parseLocationText';
 import type { Place } from '@/domains/location/schema';
-import { useAssetText } from '@/domains/location/useAssetText';
 import { SCREEN_INSET, SPACING } from '@/tokens/layout';
 
 import { CurrentPositionRow } from './CurrentPositionRow';

@@ -11,12 +11,12 @@ import { createStyles, useColors } from '@/components/ui/theme';
 import { useServices } from '@/core/services/context';
 import type { Coordinates } from '@/core/services/deviceLocation';
 import type { WebViewHandle } from '@/core/services/webView';
+import { useAssetText } from '@/core/useAssetText';
 import {
   type MapContent,
   mapPageMessageSchema,
   type MapScene,
 } from '@/domains/location/mapMessages';
-import { useAssetText } from '@/domains/location/useAssetText';
 
 import { createMapTheme } from './mapTheme';
 

@@ -3,6 +3,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import { StyleSheet, View } from 'react-native';
 
 import { COURSE_ICONS } from '@/components/course/courseIcons';
+import { openCourse } from '@/components/course/courseLinks';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -12,7 +13,6 @@ import type { Course } from '@/domains/course/schema';
 import type { StopRow } from '@/domains/location/stopSections';
 import { SPACING } from '@/tokens/layout';
 
-import { openCourse } from './openCourse';
 import { useNavigate } from './useNavigate';
 import { WalkHint } from './WalkHint';
 

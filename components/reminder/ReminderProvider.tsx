@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import { type PropsWithChildren, useEffect, useEffectEvent, useState } from 'react';
 
+import { openCourse } from '@/components/course/courseLinks';
 import { openItemEditor } from '@/components/item/itemLinks';
 import { useToast } from '@/components/ui/Toast';
 import { useToday } from '@/core/clock';
@@ -21,7 +21,7 @@ export function ReminderProvider({ children }: PropsWithChildren) {
   function openSubject({ courseId, date, itemId }: NotificationData) {
     const { courses = [], items = [] } = store.getState().schedule ?? {};
     if (courseId && courses.some(({ id }) => id === courseId)) {
-      router.push({ pathname: '/course/[id]', params: { id: courseId, date } });
+      openCourse(courseId, { date });
     } else if (itemId && items.some(({ id }) => id === itemId)) {
       openItemEditor(itemId);
     } else if (courseId ?? itemId) {

@@ -1,7 +1,6 @@
-import { router } from 'expo-router';
-
+import { openCourse } from '@/components/course/courseLinks';
 import type { Occurrence } from '@/domains/schedule/occurrences';
 
 export function openCourseDetail({ course, date }: Occurrence): void {
-  router.push({ pathname: '/course/[id]', params: { id: course.id, date } });
+  openCourse(course.id, { date });
 }

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
-import { useServices } from '@/core/services/context';
+import { useServices } from './services/context';
 
-export type AssetText =
+type AssetText =
   | { status: 'loading' }
   | { status: 'loaded'; text: string }
   | { status: 'failed'; retry: () => void };

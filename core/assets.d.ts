@@ -9,3 +9,8 @@ declare module '*.tsv' {
   const moduleId: number;
   export default moduleId;
 }
+
+declare module '*.png' {
+  const moduleId: number;
+  export default moduleId;
+}
