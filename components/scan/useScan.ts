@@ -1,11 +1,14 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import { useUpdatePreferences } from '@/components/settings/useUpdatePreferences';
 import { useServices } from '@/core/services/context';
 import type { ImageSource, PreparedImage } from '@/core/services/images';
+import type { TextScript } from '@/core/services/textRecognizer';
 import type { ScannedTable } from '@/domains/scan/drafts';
 import { takeRecoveredImage } from '@/domains/scan/recoveredImage';
 import { type ScanFailure, scanImage, type ScanStage } from '@/domains/scan/scanImage';
 import { getDefaultScript } from '@/domains/scan/textScripts';
+import { usePreferences } from '@/domains/settings/hooks';
 
 export interface PickProblem {
   source: ImageSource;
@@ -23,7 +26,9 @@ export function useScan() {
   const services = useServices();
   const { images, getLocaleSettings } = services;
   const [state, setState] = useState<ScanState>({ status: 'choosing' });
-  const [script, setScript] = useState(() => getDefaultScript(getLocaleSettings().languageTag));
+  const script = usePreferences().scanScript ?? getDefaultScript(getLocaleSettings().languageTag);
+  const updatePreferences = useUpdatePreferences();
+  const setScript = (scanScript: TextScript) => updatePreferences({ scanScript });
   const activeScan = useRef<AbortController | null>(null);
   const isPicking = useRef(false);
 

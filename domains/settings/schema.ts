@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { TEXT_SCRIPTS } from '@/core/services/textRecognizer';
+
 export const DAY_MODES = [3, 5, 7] as const;
 
 /** Each field falls back to its default on its own, so one bad value resets nothing else. */
@@ -11,6 +13,8 @@ export const preferencesSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']).catch('system'),
   showsWeather: z.boolean().catch(true),
   showsPhoneEvents: z.boolean().catch(false),
+  /** Null follows the phone's language. */
+  scanScript: z.enum(TEXT_SCRIPTS).nullable().catch(null),
 });
 
 export type Preferences = z.output<typeof preferencesSchema>;

@@ -45,6 +45,16 @@ describe('choosing a picture', () => {
     expect(app.textRecognizer.calls).toMatchObject([{ script: 'korean' }]);
   });
 
+  it('remembers the chosen script after a restart', async () => {
+    const app = await openScan();
+    fireEvent.press(screen.getByLabelText(/^Written in/));
+    await advanceTimers(10);
+    fireEvent.press(screen.getByText('Korean'));
+    await app.restart('/scan');
+    await scanBlankImage(app);
+    expect(app.textRecognizer.calls).toMatchObject([{ script: 'korean' }]);
+  });
+
   it('continues with a photo that was taken while Android had ended the app', async () => {
     const app = await openScan();
     app.images.setPendingPicture(preparePicture(app));
