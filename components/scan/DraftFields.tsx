@@ -1,14 +1,12 @@
-import DoorOpen from 'lucide-react-native/icons/door-open';
-import User from 'lucide-react-native/icons/user';
 import { type Control, useController, useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { RoomAndInstructorFields } from '@/components/course/RoomAndInstructorFields';
 import { SessionCard } from '@/components/course/SessionCard';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useIsLargeText } from '@/components/ui/theme';
 import type { DraftFormValues } from '@/domains/scan/draftForm';
 import type { Schedule } from '@/domains/schedule/schema';
 import { SPACING } from '@/tokens/layout';
@@ -23,8 +21,6 @@ export function DraftFields({ control, schedule, courseDraftCount }: DraftFields
   const { field: session } = useController({ control, name: 'session' });
   const { field: renamesCourse } = useController({ control, name: 'renamesCourse' });
   const { dirtyFields } = useFormState({ control, name: 'name' });
-  const isLargeText = useIsLargeText();
-  const columnStyle = !isLargeText && styles.column;
 
   return (
     <>
@@ -45,31 +41,11 @@ export function DraftFields({ control, schedule, courseDraftCount }: DraftFields
             />
           </ListGroup>
         )}
-        <View style={[styles.fields, !isLargeText && styles.columns]}>
-          <View style={columnStyle}>
-            <FormTextField
-              control={control}
-              name="classroom"
-              label="Room"
-              placeholder="Room"
-              isLabelHidden
-              icon={DoorOpen}
-              autoCorrect={false}
-            />
-          </View>
-          <View style={columnStyle}>
-            <FormTextField
-              control={control}
-              name="instructor"
-              label="Instructor"
-              placeholder="Instructor"
-              isLabelHidden
-              icon={User}
-              autoCapitalize="words"
-              autoCorrect={false}
-            />
-          </View>
-        </View>
+        <RoomAndInstructorFields
+          control={control}
+          classroomPath="classroom"
+          instructorPath="instructor"
+        />
       </View>
       <Section title="When">
         <SessionCard
@@ -87,6 +63,4 @@ export function DraftFields({ control, schedule, courseDraftCount }: DraftFields
 
 const styles = StyleSheet.create({
   fields: { gap: SPACING.sm },
-  columns: { flexDirection: 'row' },
-  column: { flex: 1 },
 });
