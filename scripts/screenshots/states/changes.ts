@@ -1,14 +1,11 @@
 import type { Page } from 'playwright-core';
 
+import { pressButton } from '../controls';
 import type { ScreenState } from '../state';
 
 const typical = { sample: 'typical' } as const;
 const withChanges = { sample: 'with-changes' } as const;
 const LONG_PRESS_MS = 700;
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).first().click();
-}
 
 function openClassActions(page: Page) {
   return page.getByRole('button', { name: /^Linear Algebra/ }).click({ delay: LONG_PRESS_MS });

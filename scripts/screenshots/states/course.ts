@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
 
+import { pressButton } from '../controls';
 import type { ScreenState } from '../state';
 
 const TYPICAL = { sample: 'typical' };
@@ -8,10 +9,6 @@ const LINEAR_ALGEBRA = '/course/025b413f-8a9a-421e-a648-a7dd06839eb9';
 const SPANISH = '/course/be6521cc-3e24-44e3-baf0-27bc08d6af57';
 const LONG_NAME = '/course/f0e642f4-3328-4d08-8ded-3c9691eb79fa';
 const FREE_CELL = '/course/new?weekday=3&startPeriod=1';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).first().click();
-}
 
 function enterName(page: Page, name: string) {
   return page.getByRole('textbox', { name: 'Name', exact: true }).fill(name);

@@ -1,13 +1,8 @@
-import type { Page } from 'playwright-core';
-
+import { pressButton } from '../controls';
 import type { ScreenState } from '../state';
 
 const typical = { sample: 'typical' } as const;
 const withItems = { sample: 'with-changes' } as const;
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).first().click();
-}
 
 export const states: ScreenState[] = [
   { name: 'none', route: '/settings/items', query: typical },

@@ -1,11 +1,11 @@
 import type { Page } from 'playwright-core';
 
+import { pressButton } from '../controls';
 import type { ScreenState } from '../state';
 
 const THURSDAY = { sample: 'typical', now: '2027-01-14T08:30' };
 const SUNDAY = { sample: 'typical', now: '2027-01-17T10:00' };
 
-const pressButton = (page: Page, name: string) => page.getByRole('button', { name }).click();
 const chooseScope = (page: Page, name: string) => page.getByRole('radio', { name }).click();
 
 /** The tab opens as a map or as a list, depending on the font scale. */

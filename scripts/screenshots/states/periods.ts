@@ -1,12 +1,9 @@
 import type { Page } from 'playwright-core';
 
+import { pressButton } from '../controls';
 import type { ScreenState } from '../state';
 
 const screen = { route: '/settings/periods', query: { sample: 'typical' } };
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).click();
-}
 
 async function overlapNextPeriod(page: Page) {
   await pressButton(page, /^Period 1,/);

@@ -1,13 +1,10 @@
 import type { Page } from 'playwright-core';
 
+import { pressButton } from '../controls';
 import type { ScreenState } from '../state';
 
 const typical = { sample: 'typical' } as const;
 const LINEAR_ALGEBRA_ID = '025b413f-8a9a-421e-a648-a7dd06839eb9';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).first().click();
-}
 
 const openCourseReminders = (page: Page) => pressButton(page, /^Reminders, /);
 

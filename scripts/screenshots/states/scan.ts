@@ -6,6 +6,7 @@ import {
   SAMPLE_CELLS,
   type SamplePicture,
 } from '../../scan/samplePicture';
+import { pressButton } from '../controls';
 import type { ScreenState } from '../state';
 
 const route = '/scan';
@@ -20,10 +21,6 @@ function drawMisreadPicture(): SamplePicture {
     text: line.text.replace('Chemistry', 'Chem1$try'),
   }));
   return { png, lines: misread };
-}
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).first().click();
 }
 
 async function choosePicture(page: Page, buffer: Buffer) {

@@ -1,12 +1,9 @@
 import type { Page } from 'playwright-core';
 
+import { pressButton } from '../controls';
 import type { ScreenState } from '../state';
 
 const query = { sample: 'typical,edge-cases' };
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).first().click();
-}
 
 async function chooseAction(page: Page, action: string) {
   await pressButton(page, /, active,/);

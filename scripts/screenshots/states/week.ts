@@ -1,11 +1,6 @@
-import type { Page } from 'playwright-core';
-
 import type { PreviewQuery } from '../../preview/page';
+import { pressButton } from '../controls';
 import type { ScreenState } from '../state';
-
-function pressButton(name: string | RegExp) {
-  return (page: Page) => page.getByRole('button', { name }).first().click();
-}
 
 function createState(name: string, query: PreviewQuery, steps?: ScreenState['steps']): ScreenState {
   return { name, route: '/week', query: { sample: 'typical', ...query }, steps };
@@ -41,9 +36,9 @@ export const states: ScreenState[] = [
   }),
   createState('large', { sample: 'large' }),
   createState('large-three-days', { sample: 'large', appearance: { dayMode: 3 } }),
-  createState('overlap-list', { sample: 'edge-cases' }, pressButton(/^高等数学/)),
+  createState('overlap-list', { sample: 'edge-cases' }, (page) => pressButton(page, /^高等数学/)),
   createState('next-week', {}, async (page) => {
-    await pressButton('Next week')(page);
+    await pressButton(page, 'Next week');
     await page.getByRole('heading', { name: 'Week 3' }).waitFor();
   }),
   createState('not-in-term', { now: '2026-12-29T10:30' }),
@@ -52,11 +47,11 @@ export const states: ScreenState[] = [
     name: 'no-courses',
     route: '/timetable/new',
     steps: async (page) => {
-      await pressButton('Create timetable')(page);
+      await pressButton(page, 'Create timetable');
       await page.getByRole('button', { name: /^Add your first course/ }).waitFor();
     },
   },
-  createState('week-selector', {}, pressButton(/Choose week/)),
-  createState('view-options', {}, pressButton('View options')),
-  createState('hidden-days', {}, pressButton('1 class on Saturday')),
+  createState('week-selector', {}, (page) => pressButton(page, /Choose week/)),
+  createState('view-options', {}, (page) => pressButton(page, 'View options')),
+  createState('hidden-days', {}, (page) => pressButton(page, '1 class on Saturday')),
 ];

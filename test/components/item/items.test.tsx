@@ -2,14 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { listIntegers } from '@/core/collections';
 import { buildSchedule } from '@/test/builders/schedule';
+import { pressControl } from '@/test/support/controls';
 import { advanceTimers, renderApp, type RenderAppOptions } from '@/test/support/renderApp';
 
 const ESSAY = { id: 'essay', kind: 'reminder', title: 'Essay' };
-
-async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTimers();
-}
 
 function renderItems(url: string, items = [], options: RenderAppOptions = {}) {
   return renderApp({
@@ -23,7 +19,7 @@ function renderItems(url: string, items = [], options: RenderAppOptions = {}) {
 async function saveWithTitle(title: string) {
   fireEvent.changeText(screen.getByLabelText('Title'), title);
   await advanceTimers();
-  await press('Save');
+  await pressControl('Save');
 }
 
 test('a new event shows in Today', async () => {
@@ -39,7 +35,7 @@ test('a new event shows in Today', async () => {
 test('an all-day event shows without times', async () => {
   await renderItems('/item/new?kind=event');
 
-  await press('All day', 'switch');
+  await pressControl('All day', 'switch');
   await saveWithTitle('Careers fair');
 
   expect(screen.getByRole('button', { name: 'Careers fair · All day · Event' })).toBeOnTheScreen();
@@ -51,9 +47,9 @@ test('a first reminder asks for the permission and notifies at its course’s ne
     now: new Date(2026, 8, 7, 9, 0),
   });
 
-  await press('Course, None');
-  await press('Math', 'radio');
-  await press('Next class', 'radio');
+  await pressControl('Course, None');
+  await pressControl('Math', 'radio');
+  await pressControl('Next class', 'radio');
   await saveWithTitle('Essay');
 
   expect(app.notifier.listPending()).toMatchObject([
@@ -63,7 +59,7 @@ test('a first reminder asks for the permission and notifies at its course’s ne
 
 test('an end before the start is refused', async () => {
   const app = await renderItems('/item/new?kind=event');
-  await press(/^End time, /);
+  await pressControl(/^End time, /);
   await act(async () => app.datePicker.setValue('End time', new Date(2026, 8, 7, 7, 30)));
 
   await saveWithTitle('Study group');
@@ -86,7 +82,7 @@ test('ticking a reminder cancels its notification', async () => {
   const app = await renderItems('/', [ESSAY]);
   expect(app.notifier.listPending()).toHaveLength(1);
 
-  await press('Essay done', 'checkbox');
+  await pressControl('Essay done', 'checkbox');
 
   expect(app.notifier.listPending()).toEqual([]);
 });
@@ -103,11 +99,11 @@ test('a tap on a reminder’s notification opens it', async () => {
 
 test('Undo brings back a deleted item', async () => {
   await renderItems('/item/essay', [ESSAY]);
-  await press('Delete reminder');
-  await press('Delete');
+  await pressControl('Delete reminder');
+  await pressControl('Delete');
   expect(screen.queryByRole('button', { name: /^Essay/ })).toBeNull();
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(screen.getByRole('button', { name: 'Essay · 12:30 · Reminder' })).toBeOnTheScreen();
 });

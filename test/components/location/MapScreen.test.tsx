@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { LIBRARY, SCIENCE_HALL } from '@/test/builders/places';
 import { buildSchedule } from '@/test/builders/schedule';
+import { pressControl } from '@/test/support/controls';
 import { advanceTimers, renderApp } from '@/test/support/renderApp';
 
 import { getLastScene, installMapAssets, renderWithMap, sendFromPage } from './mapPage';
@@ -13,7 +14,6 @@ const COURSES = [
 ];
 const SUNDAY = new Date(2026, 8, 13, 9, 0);
 
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const listPinTitles = (app) =>
   getLastScene(app).pins.map((pin) => pin.entries.map((entry) => entry.title));
 
@@ -61,7 +61,7 @@ describe('the map', () => {
   test('a shared pin asks which course to open', async () => {
     const app = await openMap();
     await sendFromPage(app, { type: 'coursesPressed', courseIds: ['math', 'art'] });
-    pressButton('Art');
+    await pressControl('Art');
     await advanceTimers();
     expect(app.getPathname()).toBe('/course/art');
   });
@@ -76,7 +76,7 @@ describe('the map', () => {
   test('can be retried after its page could not be read', async () => {
     const app = await renderWithMap(COURSES, { hasAssets: false });
     installMapAssets(app.files);
-    pressButton('Try again');
+    await pressControl('Try again');
     await advanceTimers();
     expect(app.webView.isMounted()).toBe(true);
   });
@@ -94,7 +94,7 @@ describe('the map', () => {
 describe('the list', () => {
   async function openList() {
     const app = await openMap();
-    pressButton('Show as list');
+    await pressControl('Show as list');
     await advanceTimers();
     return app;
   }
@@ -114,7 +114,7 @@ describe('the list', () => {
 
   test('Navigate hands the coordinates to the maps app', async () => {
     const app = await openList();
-    pressButton('Navigate to Math');
+    await pressControl('Navigate to Math');
     await advanceTimers();
     expect(app.links.opened).toEqual([
       { target: 'maps', coordinates: { lat: 0, lng: 0 }, label: 'Library' },
@@ -124,7 +124,7 @@ describe('the list', () => {
   test('Navigate gives the coordinates when no maps app opens', async () => {
     const app = await openList();
     app.links.setResult('unavailable');
-    pressButton('Navigate to Physics');
+    await pressControl('Navigate to Physics');
     await advanceTimers();
     expect(
       screen.getByText('No maps app opened. The coordinates are 0.00500, 0.00000.'),
@@ -135,13 +135,13 @@ describe('the list', () => {
 describe('without locations', () => {
   test('the empty state leads to the courses that need one', async () => {
     await renderWithMap([{ name: 'Math' }]);
-    pressButton('Add a location');
+    await pressControl('Add a location');
     expect(screen.getByRole('button', { name: 'Add a location to Math' })).toBeOnTheScreen();
   });
 
   test('the empty state of a timetable without courses leads to the course editor', async () => {
     const app = await renderWithMap([]);
-    pressButton('Add a course');
+    await pressControl('Add a course');
     await advanceTimers();
     expect(app.getPathname()).toBe('/course/new');
   });

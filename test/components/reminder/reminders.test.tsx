@@ -2,12 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { toLocalDateTime } from '@/core/dates';
 import { buildSchedule } from '@/test/builders/schedule';
+import { pressControl } from '@/test/support/controls';
 import { advanceTimers, renderApp, type RenderAppOptions } from '@/test/support/renderApp';
-
-async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTimers();
-}
 
 function renderMath(reminders = [{}], options: RenderAppOptions = {}) {
   return renderApp({
@@ -21,7 +17,7 @@ function getNextFireTime({ notifier }) {
   return toLocalDateTime(notifier.listPending()[0].fireAt);
 }
 
-async function respond(sendResponse: () => void) {
+async function respondToNotification(sendResponse: () => void) {
   await act(async () => sendResponse());
   await advanceTimers();
 }
@@ -36,10 +32,10 @@ test('acceptance check 2: a new start for period 3 moves the block and its remin
   });
   expect(getNextFireTime(app)).toBe('2026-09-07T09:40');
 
-  await press(/^Period 3, /);
-  await press(/^Start, /);
+  await pressControl(/^Period 3, /);
+  await pressControl(/^Start, /);
   await act(async () => app.datePicker.setValue('Start', new Date(2026, 8, 7, 10, 0)));
-  await press('Save');
+  await pressControl('Save');
   expect(getNextFireTime(app)).toBe('2026-09-07T09:50');
 
   await app.restart('/week');
@@ -52,19 +48,19 @@ test('acceptance check 6: an alarm 10 minutes before a class in 11 minutes rings
     permission: 'undetermined',
     url: '/course/math/edit',
   });
-  await press('Reminders, None');
-  await press('Add a reminder');
-  await press(/^Alarm/, 'radio');
-  await press('Add');
-  await press('Done');
-  await press('Save');
+  await pressControl('Reminders, None');
+  await pressControl('Add a reminder');
+  await pressControl(/^Alarm/, 'radio');
+  await pressControl('Add');
+  await pressControl('Done');
+  await pressControl('Save');
 
   await app.advanceMinutes(1);
   expect(app.notifier.fired).toMatchObject([
     { style: 'alarm', title: 'Math', body: 'Starts at 08:00' },
   ]);
 
-  await respond(() => app.notifier.pressStop(app.notifier.fired[0].id));
+  await respondToNotification(() => app.notifier.pressStop(app.notifier.fired[0].id));
   await app.advanceMinutes(5);
   expect(app.notifier.fired).toHaveLength(1);
   expect(app.notifier.listDisplayed()).toEqual([]);
@@ -75,7 +71,7 @@ describe('a tap on a notification', () => {
     const app = await renderMath();
     await app.advanceMinutes(50);
 
-    await respond(() => app.notifier.tap(app.notifier.fired[0].id));
+    await respondToNotification(() => app.notifier.tap(app.notifier.fired[0].id));
 
     expect(app.getPathname()).toBe('/course/math');
   });
@@ -100,7 +96,7 @@ describe('a tap on a notification', () => {
     });
     await app.advanceMinutes(1);
 
-    await respond(() => app.notifier.tap('old'));
+    await respondToNotification(() => app.notifier.tap('old'));
 
     expect(screen.getByText('That course is not in your current timetable.')).toBeOnTheScreen();
   });
@@ -111,9 +107,9 @@ describe('the permission', () => {
     const app = await renderMath([], { permission: 'undetermined', url: '/settings/reminders' });
     expect(app.notifier.getPromptCount()).toBe(0);
 
-    await press('Add a reminder');
-    await press('30 min before', 'radio');
-    await press('Add');
+    await pressControl('Add a reminder');
+    await pressControl('30 min before', 'radio');
+    await pressControl('Add');
 
     expect(getNextFireTime(app)).toBe('2026-09-07T07:30');
   });
@@ -121,18 +117,18 @@ describe('the permission', () => {
   test('is offered in Today when an imported timetable has reminders', async () => {
     const app = await renderMath([{}], { permission: 'undetermined' });
 
-    await press('Allow notifications');
+    await pressControl('Allow notifications');
 
     expect(getNextFireTime(app)).toBe('2026-09-07T07:50');
   });
 
   test('when denied, shows a banner that opens the system settings and clears on return', async () => {
     const app = await renderMath([{}], { permission: 'denied' });
-    await press('Open settings');
+    await pressControl('Open settings');
     expect(app.links.opened).toEqual([{ target: 'settings' }]);
 
     app.notifier.setPermission('granted');
-    await respond(() => app.lifecycle.returnToForeground());
+    await respondToNotification(() => app.lifecycle.returnToForeground());
 
     expect(screen.queryByText('Notifications are off')).toBeNull();
     expect(getNextFireTime(app)).toBe('2026-09-07T07:50');
@@ -153,7 +149,7 @@ test('a failure to schedule shows a banner whose button tries again', async () =
   await app.restart();
   schedule.mockRestore();
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(getNextFireTime(app)).toBe('2026-09-07T07:50');
 });
@@ -161,8 +157,8 @@ test('a failure to schedule shows a banner whose button tries again', async () =
 test('"No reminders" keeps the default away from a course', async () => {
   const app = await renderMath([{}], { url: '/course/math' });
 
-  await press('Reminders, Default: 10 min before');
-  await press('No reminders', 'radio');
+  await pressControl('Reminders, Default: 10 min before');
+  await pressControl('No reminders', 'radio');
 
   expect(app.notifier.listPending()).toEqual([]);
 });
@@ -177,7 +173,7 @@ describe('Settings', () => {
   test('sends a test notification', async () => {
     const app = await renderMath([], { permission: 'undetermined', url: '/settings/reminders' });
 
-    await press('Send a test notification');
+    await pressControl('Send a test notification');
     await app.advanceMinutes(1);
 
     expect(app.notifier.fired).toMatchObject([{ title: 'Test reminder' }]);
@@ -185,8 +181,8 @@ describe('Settings', () => {
 
   test('refuses a lead time over a week', async () => {
     await renderMath([{}], { url: '/settings/reminders' });
-    await press(/^10 min before/);
-    await press('Other', 'radio');
+    await pressControl(/^10 min before/);
+    await pressControl('Other', 'radio');
 
     fireEvent.changeText(screen.getByLabelText('Days'), '8');
     await advanceTimers();

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildSchedule } from '@/test/builders/schedule';
-import { advanceTimers, renderApp } from '@/test/support/renderApp';
+import { pressControl } from '@/test/support/controls';
+import { renderApp } from '@/test/support/renderApp';
 
 const SCHEDULES = [
   buildSchedule({ timetable: { name: 'Autumn 2026/27' }, items: [{}] }),
@@ -13,19 +14,14 @@ const SCHEDULES = [
 
 const openScreen = () => renderApp({ schedules: SCHEDULES, url: '/settings/data' });
 
-async function press(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTimers();
-}
-
 async function backUp() {
-  await press(/^Back up to cloud drive/);
-  await press('Continue');
+  await pressControl(/^Back up to cloud drive/);
+  await pressControl('Continue');
 }
 
 test('sharing sends the active timetable without its items', async () => {
   const { files } = await openScreen();
-  await press(/^Share \.fc file/);
+  await pressControl(/^Share \.fc file/);
 
   expect(files.shared.map(({ fileName }) => fileName)).toEqual(['Autumn 2026-27.fc']);
   expect(JSON.parse(files.shared[0].text)).not.toHaveProperty('items');
@@ -34,7 +30,7 @@ test('sharing sends the active timetable without its items', async () => {
 test('a double tap shares once', async () => {
   const { files } = await openScreen();
   fireEvent.press(screen.getByRole('button', { name: /^Share \.fc file/ }));
-  await press(/^Share \.fc file/);
+  await pressControl(/^Share \.fc file/);
 
   expect(files.shared).toHaveLength(1);
   expect(screen.queryByText('Cloud drive not available')).toBeNull();
@@ -42,7 +38,7 @@ test('a double tap shares once', async () => {
 
 test('the .ics export sends a calendar', async () => {
   const { files } = await openScreen();
-  await press(/^Export \.ics file/);
+  await pressControl(/^Export \.ics file/);
 
   expect(files.shared).toEqual([
     {
@@ -89,7 +85,7 @@ test('a failed backup can be tried again', async () => {
   files.setShareResult('failed');
   await backUp();
   files.setShareResult('closed');
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(files.shared).toHaveLength(2);
 });

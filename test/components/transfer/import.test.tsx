@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
 
@@ -11,6 +11,7 @@ import { serializeFcFile } from '@/domains/transfer/fc/serializeFcFile';
 import { buildCalendar, buildMorningEvent } from '@/test/builders/calendarFile';
 import { buildSchedule } from '@/test/builders/schedule';
 import { createFakeServices } from '@/test/fakes';
+import { pressControl } from '@/test/support/controls';
 import { advanceTimers, renderApp } from '@/test/support/renderApp';
 
 const NOW = new Date(2026, 8, 7, 7, 0);
@@ -25,11 +26,6 @@ function buildDocument(name: string, timetable = {}) {
   return { name: `${name}.FC`, content: serializeFcFile(schedule, 'backup') };
 }
 
-async function press(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTimers();
-}
-
 async function readState(app) {
   return createScheduleStore(await openDatabase(app.sqliteClient)).getState();
 }
@@ -39,7 +35,7 @@ const listNames = async (app) => (await readState(app)).timetables.map(({ name }
 async function importFromSettings(...documents) {
   const app = await renderApp({ schedules: [buildSchedule()], url: '/settings/data', now: NOW });
   app.files.queuePick(...documents);
-  await press(/^Import \.fc/);
+  await pressControl(/^Import \.fc/);
   return app;
 }
 
@@ -51,14 +47,14 @@ test('acceptance check 7: a shared file gives identical courses on a second inst
     ],
   });
   const sender = await renderApp({ schedules: [schedule], url: '/settings/data', now: NOW });
-  await press(/^Share \.fc file/);
+  await pressControl(/^Share \.fc file/);
   const [{ fileName, text }] = sender.files.shared;
   screen.unmount();
 
   const recipient = await renderApp({ now: NOW });
   recipient.files.queuePick({ name: fileName, content: text });
-  await press(/Import \.fc/);
-  await press('Add timetable');
+  await pressControl(/Import \.fc/);
+  await pressControl('Add timetable');
 
   const { courses, sessions, timetable } = (await readState(recipient)).schedule;
   const newId = expect.not.stringMatching(/autumn|math|physics/);
@@ -82,7 +78,7 @@ test('acceptance check 8: version 9 shows "Unsupported file version" and changes
 
 test('an imported course keeps the sender’s period times', async () => {
   await importFromSettings(buildDocument('Friend'));
-  await press('Add timetable');
+  await pressControl('Add timetable');
 
   expect(screen.getByRole('button', { name: /Physics.*08:30/ })).toBeOnTheScreen();
 });
@@ -90,7 +86,7 @@ test('an imported course keeps the sender’s period times', async () => {
 test('another file can be chosen after a refusal', async () => {
   const app = await importFromSettings(VERSION_9);
   app.files.queuePick(buildDocument('Friend'));
-  await press('Choose another file');
+  await pressControl('Choose another file');
 
   expect(screen.getByDisplayValue('Friend')).toBeOnTheScreen();
 });
@@ -104,7 +100,7 @@ test('a file over 20 MB is refused without being read', async () => {
 
 test('cancelling the picker stays in Settings', async () => {
   const app = await renderApp({ schedules: [buildSchedule()], url: '/settings/data' });
-  await press(/^Import \.fc/);
+  await pressControl(/^Import \.fc/);
 
   expect(app.getPathname()).toBe('/settings/data');
 });
@@ -116,7 +112,7 @@ test('an .ics file leads to Setup, which says what was left out', async () => {
   );
   await importFromSettings({ name: 'export.ics', content });
   expect(screen.getByText('1 cancelled event left out')).toBeOnTheScreen();
-  await press('Add timetable');
+  await pressControl('Add timetable');
 
   expect(screen.getByRole('button', { name: /Physics.*09:00/ })).toBeOnTheScreen();
 });
@@ -130,14 +126,14 @@ describe('several files', () => {
 
   test('are added in their old order after one confirmation', async () => {
     const app = await importFromSettings(...DOCUMENTS);
-    await press('Add 2 timetables');
+    await pressControl('Add 2 timetables');
 
     expect(await listNames(app)).toEqual(['Autumn 2026', 'Winter', 'Spring']);
   });
 
   test('activate the timetable that was active', async () => {
     const app = await importFromSettings(...DOCUMENTS);
-    await press('Add 2 timetables');
+    await pressControl('Add 2 timetables');
 
     expect((await readState(app)).schedule.timetable.name).toBe('Spring');
   });
@@ -147,10 +143,10 @@ describe('several files', () => {
     ['/settings', [buildSchedule()]],
   ])('lead to Week when the app started at %s', async (url, schedules) => {
     const app = await renderApp({ schedules, url, now: NOW });
-    if (schedules.length > 0) await press(/^Share, import/);
+    if (schedules.length > 0) await pressControl(/^Share, import/);
     app.files.queuePick(...DOCUMENTS);
-    await press(/^Import \.fc/);
-    await press('Add 2 timetables');
+    await pressControl(/^Import \.fc/);
+    await pressControl('Add 2 timetables');
 
     expect(app.getPathname()).toBe('/week');
   });
@@ -171,7 +167,7 @@ describe('several files', () => {
   test('stay on screen when the write fails', async () => {
     const app = await importFromSettings(...DOCUMENTS);
     app.sqliteClient.failAllWrites();
-    await press('Add 2 timetables');
+    await pressControl('Add 2 timetables');
 
     expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
     expect(app.getPathname()).toBe('/import');
@@ -189,7 +185,7 @@ describe('a file opened from another app', () => {
 
   test('imports from a cold start without a timetable', async () => {
     const app = await launchWithFile([]);
-    await press('Add timetable');
+    await pressControl('Add timetable');
 
     expect(await listNames(app)).toEqual(['Friend']);
     expect(app.getPathname()).toBe('/week');
@@ -200,7 +196,7 @@ describe('a file opened from another app', () => {
     ['/', [buildSchedule()]],
   ])('closes to %s after a cold start', async (pathname, schedules) => {
     const app = await launchWithFile(schedules);
-    await press('Close');
+    await pressControl('Close');
 
     expect(app.getPathname()).toBe(pathname);
   });

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { WEATHER_CACHE_KEY } from '@/domains/weather/repository';
 import { buildSchedule } from '@/test/builders/schedule';
 import { createFakeServices, createFakeWeatherSource } from '@/test/fakes';
+import { pressControl } from '@/test/support/controls';
 import { advanceTimers, renderApp } from '@/test/support/renderApp';
 
 const CAMPUS = { lat: 55.9214, lng: -3.1723 };
@@ -138,14 +139,13 @@ describe('the location', () => {
     const app = await openToday(createPhone({ permission: 'denied' }), {
       courses: [{ name: 'Math' }],
     });
-    fireEvent.press(screen.getByRole('button', { name: /^Allow location access/ }));
+    await pressControl(/^Allow location access/);
     expect(app.links.opened).toEqual([{ target: 'settings' }]);
   });
 
   test('is no longer asked for once the student dismisses the request', async () => {
     await openToday(createPhone(), { courses: [{ name: 'Math' }] });
-    fireEvent.press(screen.getByRole('button', { name: 'Turn off weather' }));
-    await advanceTimers();
+    await pressControl('Turn off weather');
     expect(screen.queryByRole('button', { name: /^Use my location/ })).toBeNull();
   });
 
@@ -154,8 +154,7 @@ describe('the location', () => {
     phone.location.setPosition(HOME);
     await openToday(phone, { courses: [{ name: 'Math' }] });
     expect(phone.location.getPromptCount()).toBe(0);
-    fireEvent.press(screen.getByRole('button', { name: /^Use my location/ }));
-    await advanceTimers();
+    await pressControl(/^Use my location/);
     expect(queryStrip()).toBeOnTheScreen();
   });
 });
