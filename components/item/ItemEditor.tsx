@@ -30,7 +30,7 @@ export function ItemEditor({ initialItem, isNew }: ItemEditorProps) {
   const { saveEdit } = useSave();
   const scheduler = useReminderScheduler();
 
-  function save(item: Item): boolean {
+  function submitItem(item: Item): boolean {
     const message = `${ITEM_KIND_LABELS[item.kind]} ${isNew ? 'added' : 'saved'}`;
     const isSaved = saveEdit(item.timetableId, (schedule) => saveItem(schedule, item), { message });
     if (isSaved && item.kind === 'reminder' && !item.done) void scheduler.requestPermission();
@@ -40,7 +40,7 @@ export function ItemEditor({ initialItem, isNew }: ItemEditorProps) {
   const { control, values, update, errors, screenProps } = useEditorForm(
     itemSchema,
     initialItem,
-    save,
+    submitItem,
   );
   const isReminder = values.kind === 'reminder';
 

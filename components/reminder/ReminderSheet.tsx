@@ -22,7 +22,7 @@ interface ReminderSheetProps {
 /** Adds or edits one class reminder. */
 export function ReminderSheet({ initialSetting, isNew, onSave, onClose }: ReminderSheetProps) {
   const [setting, setSetting] = useState(initialSetting);
-  const update = (fields: Partial<ReminderSetting>) => setSetting({ ...setting, ...fields });
+  const updateSetting = (fields: Partial<ReminderSetting>) => setSetting({ ...setting, ...fields });
   const error = reminderSchema.shape.minutesBefore.safeParse(setting.minutesBefore).error?.issues[0]
     ?.message;
 
@@ -40,7 +40,7 @@ export function ReminderSheet({ initialSetting, isNew, onSave, onClose }: Remind
     >
       <LeadTimeField
         value={setting.minutesBefore}
-        onChange={(minutesBefore) => update({ minutesBefore })}
+        onChange={(minutesBefore) => updateSetting({ minutesBefore })}
         error={error}
       />
       <Section title="Style">
@@ -50,7 +50,7 @@ export function ReminderSheet({ initialSetting, isNew, onSave, onClose }: Remind
               key={style}
               {...STYLE_ROWS[style]}
               isChecked={style === setting.style}
-              onPress={() => update({ style })}
+              onPress={() => updateSetting({ style })}
             />
           ))}
         </ListGroup>
@@ -60,7 +60,7 @@ export function ReminderSheet({ initialSetting, isNew, onSave, onClose }: Remind
           <SwitchRow
             title="Use this reminder"
             isOn={setting.enabled}
-            onChange={(enabled) => update({ enabled })}
+            onChange={(enabled) => updateSetting({ enabled })}
           />
         </ListGroup>
       )}

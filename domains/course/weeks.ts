@@ -25,7 +25,7 @@ export function findWeekPattern(weeks: readonly number[], weekCount: number): We
 }
 
 /** "1–8, 10 and 12" for the ascending `weeks`. */
-export function formatWeekNumbers(weeks: readonly number[]): string {
+function formatWeekNumbers(weeks: readonly number[]): string {
   const runs: number[][] = [];
   for (const week of weeks) {
     const run = runs.at(-1);

@@ -5,7 +5,7 @@ import type { WeatherSource } from '@/core/services/weatherSource';
 import { listRemainingHours } from './forecast';
 import type { WeatherCache } from './schema';
 
-export const WEATHER_TIMEOUT_MS = 8000;
+const WEATHER_TIMEOUT_MS = 8000;
 
 /**
  * Resolves to null when the source is slow, unreachable or refuses, when it has no hour left to

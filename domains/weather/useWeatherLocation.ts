@@ -38,9 +38,9 @@ export function useWeatherLocation(nextClass: Occurrence | null): WeatherLocatio
 
   useEffect(() => {
     if (!needsDevice) return;
-    const refresh = () => void readDevice().then(setDevice);
-    refresh();
-    return lifecycle.onForeground(refresh);
+    const refreshDevice = () => void readDevice().then(setDevice);
+    refreshDevice();
+    return lifecycle.onForeground(refreshDevice);
   }, [needsDevice, readDevice, lifecycle]);
 
   async function requestPermission() {

@@ -8,7 +8,7 @@ import { decodeBitmap } from '@/domains/scan/decodeBitmap';
 import { BITMAP_SIZE, type ScanInput } from '@/domains/scan/parser';
 
 /** Scales an image down to the PNG that the phone hands to `decodeBitmap`. */
-export function createBitmapPng(image: string | Buffer): Promise<Buffer> {
+function createBitmapPng(image: string | Buffer): Promise<Buffer> {
   return sharp(image)
     .autoOrient()
     .resize(BITMAP_SIZE, BITMAP_SIZE, { fit: 'inside', withoutEnlargement: true, kernel: 'linear' })

@@ -7,7 +7,7 @@ export type FakeCalendarEvent = CalendarEvent & { timeZone: string | null };
 export type FakeCalendar = ReturnType<typeof createFakeCalendar>;
 
 /** The student's own calendar, which exists from the start. */
-export const PERSONAL_CALENDAR_ID = 'calendar-personal';
+const PERSONAL_CALENDAR_ID = 'calendar-personal';
 
 const MAX_RANGE_MS = 4 * 365 * 24 * 60 * 60 * 1000;
 

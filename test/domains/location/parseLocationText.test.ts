@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { parseLocationText } from '@/domains/location/parseLocationText';
 
-const found = (lat, lng, placeName = null) => ({
+const buildFoundResult = (lat, lng, placeName = null) => ({
   status: 'found',
   coordinates: { lat: expect.closeTo(lat, 4), lng: expect.closeTo(lng, 4) },
   placeName,
@@ -24,11 +24,11 @@ describe('typed coordinates', () => {
     '55°55’17.0”N 3°10’20.3”W',
     "55°55.284'N 3°10.338'W",
   ])('%j is read as latitude and longitude', (text) => {
-    expect(parseLocationText(text)).toEqual(found(55.9214, -3.1723));
+    expect(parseLocationText(text)).toEqual(buildFoundResult(55.9214, -3.1723));
   });
 
   test('latitude and longitude 0 are a location', () => {
-    expect(parseLocationText('0, 0')).toEqual(found(0, 0));
+    expect(parseLocationText('0, 0')).toEqual(buildFoundResult(0, 0));
   });
 
   test.each(['91, 10', '10, -180.5', `55°61'N 3°10'W`])('%j is out of range', (text) => {
@@ -43,11 +43,11 @@ describe('typed coordinates', () => {
   );
 
   test('any pair in range survives formatting and parsing', () => {
-    const degrees = (limit) => fc.integer({ min: -limit * 1e5, max: limit * 1e5 });
+    const createDegreesArbitrary = (limit) => fc.integer({ min: -limit * 1e5, max: limit * 1e5 });
     fc.assert(
-      fc.property(degrees(90), degrees(180), (lat, lng) => {
+      fc.property(createDegreesArbitrary(90), createDegreesArbitrary(180), (lat, lng) => {
         const text = `${(lat / 1e5).toFixed(5)}, ${(lng / 1e5).toFixed(5)}`;
-        expect(parseLocationText(text)).toEqual(found(lat / 1e5, lng / 1e5));
+        expect(parseLocationText(text)).toEqual(buildFoundResult(lat / 1e5, lng / 1e5));
       }),
       { seed: 6 },
     );
@@ -70,28 +70,28 @@ describe('links', () => {
     ['geo:0,0?q=55.9214,-3.1723(Science%20Hall)', 'Science Hall'],
     ['Meet here:\nhttps://www.google.com/maps/@55.9214,-3.1723,17z see you', null],
   ])('%j gives its coordinates and name', (link, placeName) => {
-    expect(parseLocationText(link)).toEqual(found(55.9214, -3.1723, placeName));
+    expect(parseLocationText(link)).toEqual(buildFoundResult(55.9214, -3.1723, placeName));
   });
 
   test('a Google place link gives the selected place, not the centre of the view', () => {
     const link =
       'https://www.google.com/maps/place/R%26D+Hall/@55.9,-3.1,17z/data=!3m2!3d1.5!4d2.5!8m2!3d55.9214!4d-3.1723';
-    expect(parseLocationText(link)).toEqual(found(55.9214, -3.1723, 'R&D Hall'));
+    expect(parseLocationText(link)).toEqual(buildFoundResult(55.9214, -3.1723, 'R&D Hall'));
   });
 
   test('an OpenStreetMap link gives the marker, not the centre of the view', () => {
     const link = 'https://www.openstreetmap.org/?mlat=55.9214&mlon=-3.1723#map=12/55.9/-3.1';
-    expect(parseLocationText(link)).toEqual(found(55.9214, -3.1723));
+    expect(parseLocationText(link)).toEqual(buildFoundResult(55.9214, -3.1723));
   });
 
   test('a dropped pin is not named after its coordinates', () => {
     const link = `https://www.google.com/maps/place/55%C2%B055'17.0%22N+3%C2%B010'20.3%22W/@55.9214,-3.1723,17z`;
-    expect(parseLocationText(link)).toEqual(found(55.9214, -3.1723));
+    expect(parseLocationText(link)).toEqual(buildFoundResult(55.9214, -3.1723));
   });
 
   test('a link that is cut off inside an escape still gives its coordinates', () => {
     const link = 'https://maps.apple.com/?ll=55.9214%2C-3.1723&q=Caf%C3';
-    expect(parseLocationText(link)).toEqual(found(55.9214, -3.1723, 'Caf%C3'));
+    expect(parseLocationText(link)).toEqual(buildFoundResult(55.9214, -3.1723, 'Caf%C3'));
   });
 
   test.each([

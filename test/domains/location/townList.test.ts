@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { searchTowns } from '@/domains/location/townList';
 
 const townList = readFileSync('assets/map/towns.tsv', 'utf8');
-const search = (query) =>
+const searchList = (query) =>
   searchTowns(townList, query).map(({ name, region }) => `${name}, ${region}`);
 
 test('a town has its name, region and coordinates', () => {
@@ -16,7 +16,7 @@ test('a town has its name, region and coordinates', () => {
 });
 
 test('towns of one name are listed by population', () => {
-  expect(search('Cambridge').slice(0, 3)).toEqual([
+  expect(searchList('Cambridge').slice(0, 3)).toEqual([
     'Cambridge, United Kingdom',
     'Cambridge, Canada',
     'Cambridge, MA, United States',
@@ -24,15 +24,15 @@ test('towns of one name are listed by population', () => {
 });
 
 test('an exact name precedes a larger town that starts with it', () => {
-  expect(search('Ely')[0]).toBe('Ely, United Kingdom');
+  expect(searchList('Ely')[0]).toBe('Ely, United Kingdom');
 });
 
 test('text after a comma narrows the region', () => {
-  expect(search('cambridge, ma')).toEqual(['Cambridge, MA, United States']);
+  expect(searchList('cambridge, ma')).toEqual(['Cambridge, MA, United States']);
 });
 
 test('a later word of a name matches', () => {
-  expect(search('janeiro')).toContain('Rio de Janeiro, Brazil');
+  expect(searchList('janeiro')).toContain('Rio de Janeiro, Brazil');
 });
 
 test.each([
@@ -42,13 +42,13 @@ test.each([
   ['St. Andrews, united kingdom', 'Saint Andrews, United Kingdom'],
   ['aix en provence', 'Aix-en-Provence, France'],
 ])('%j ignores case, accents and punctuation', (query, expected) => {
-  expect(search(query)[0]).toBe(expected);
+  expect(searchList(query)[0]).toBe(expected);
 });
 
 test('a query with many matches gives eight towns', () => {
-  expect(search('s')).toHaveLength(8);
+  expect(searchList('s')).toHaveLength(8);
 });
 
 test.each(['', '  ', ',', '.*', '55.952', 'zzzzzz'])('%j matches no town', (query) => {
-  expect(search(query)).toEqual([]);
+  expect(searchList(query)).toEqual([]);
 });

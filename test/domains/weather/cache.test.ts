@@ -1,7 +1,7 @@
 import { isCacheFresh, isCacheUsable } from '@/domains/weather/cache';
 
 const CAMPUS = { lat: 55.92, lng: -3.17 };
-const at = (time) => new Date(`2026-09-07T${time}:00Z`);
+const createInstant = (time) => new Date(`2026-09-07T${time}:00Z`);
 const CACHE = {
   ...CAMPUS,
   fetchedAt: '2026-09-07T10:00:00Z',
@@ -13,26 +13,26 @@ test.each([
   ['11:00', false],
   ['09:00', false],
 ])('a cache from 10:00 is fresh at %s: %s', (time, expected) => {
-  expect(isCacheFresh(CACHE, CAMPUS, at(time))).toBe(expected);
+  expect(isCacheFresh(CACHE, CAMPUS, createInstant(time))).toBe(expected);
 });
 
 test.each([
   ['12:59', true],
   ['13:00', false],
 ])('a cache whose last hour starts at 12:00 is usable at %s: %s', (time, expected) => {
-  expect(isCacheUsable(CACHE, CAMPUS, at(time))).toBe(expected);
+  expect(isCacheUsable(CACHE, CAMPUS, createInstant(time))).toBe(expected);
 });
 
 test.each([
   [56.0, true],
   [56.2, false],
 ])('a cache for latitude 55.92 is usable at latitude %d: %s', (lat, expected) => {
-  expect(isCacheUsable(CACHE, { ...CAMPUS, lat }, at('10:30'))).toBe(expected);
+  expect(isCacheUsable(CACHE, { ...CAMPUS, lat }, createInstant('10:30'))).toBe(expected);
 });
 
 test.each([
   ['10:30', true],
   ['11:30', false],
 ])('with no known position, a cache from 10:00 is usable at %s: %s', (time, expected) => {
-  expect(isCacheUsable(CACHE, null, at(time))).toBe(expected);
+  expect(isCacheUsable(CACHE, null, createInstant(time))).toBe(expected);
 });
