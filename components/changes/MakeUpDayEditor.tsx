@@ -25,14 +25,19 @@ function listCourseNames(schedule: Schedule, date: IsoDate): string[] {
   return [...new Set(occurrences.map(({ course }) => course.name))];
 }
 
-/** `schedule` does not hold `makeUpDay`. */
-function MakeUpEffect({ schedule, makeUpDay }: { schedule: Schedule; makeUpDay: MakeUpDay }) {
+interface MakeUpEffectProps {
+  date: IsoDate;
+  before: Schedule;
+  after: Schedule;
+}
+
+function MakeUpEffect({ date, before, after }: MakeUpEffectProps) {
   const { formatDate } = useFormatter();
-  const names = listCourseNames(saveChange(schedule, makeUpDay), makeUpDay.date);
-  const replacedNames = listCourseNames(schedule, makeUpDay.date);
+  const names = listCourseNames(after, date);
+  const replacedNames = listCourseNames(before, date);
   return (
     <Banner
-      title={`${formatDate(makeUpDay.date)} will have ${formatList(names) || 'no classes'}`}
+      title={`${formatDate(date)} will have ${formatList(names) || 'no classes'}`}
       message={replacedNames.length > 0 ? `That replaces ${formatList(replacedNames)}.` : null}
     />
   );
@@ -49,13 +54,11 @@ export function MakeUpDayEditor({ stored }: { stored: MakeUpDay | null }) {
     !stored || !hasOwnClasses(schedule, stored.sourceDate),
   );
 
-  function saveMakeUpDay(makeUpDay: MakeUpDay): boolean {
-    return saveEdit(makeUpDay.timetableId, (current) => {
-      const base = removeChange(current, makeUpDay.id);
-      return takesSourceOff && hasOwnClasses(base, makeUpDay.sourceDate)
-        ? moveClassDay(base, makeUpDay, generateId())
-        : saveChange(base, makeUpDay);
-    });
+  function applyMakeUpDay(current: Schedule, makeUpDay: MakeUpDay): Schedule {
+    const base = removeChange(current, makeUpDay.id);
+    return takesSourceOff && hasOwnClasses(base, makeUpDay.sourceDate)
+      ? moveClassDay(base, makeUpDay, generateId())
+      : saveChange(base, makeUpDay);
   }
 
   const { values, update, errors, screenProps } = useEditorForm(
@@ -70,7 +73,7 @@ export function MakeUpDayEditor({ stored }: { stored: MakeUpDay | null }) {
       date: addDays(today, 1),
       sourceDate: today,
     },
-    saveMakeUpDay,
+    (makeUpDay) => saveEdit(makeUpDay.timetableId, (current) => applyMakeUpDay(current, makeUpDay)),
   );
 
   return (
@@ -100,7 +103,11 @@ export function MakeUpDayEditor({ stored }: { stored: MakeUpDay | null }) {
           />
         )}
       </ListGroup>
-      <MakeUpEffect schedule={baseSchedule} makeUpDay={values} />
+      <MakeUpEffect
+        date={values.date}
+        before={baseSchedule}
+        after={applyMakeUpDay(schedule, values)}
+      />
     </FormScreen>
   );
 }

@@ -46,7 +46,7 @@ export function Button(props: ButtonProps) {
         variant={size === 'large' ? 'body' : 'label'}
         font="bold"
         tone={tone}
-        isCentered
+        isCentered={size === 'large'}
         style={styles.label}
       >
         {label}

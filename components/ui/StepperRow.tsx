@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { TextInput, useWindowDimensions, View } from 'react-native';
 
 import { useServices } from '@/core/services/context';
-import { SIZES, SPACING } from '@/tokens/layout';
+import { RADII, SIZES, SPACING } from '@/tokens/layout';
 import { FONT_FAMILIES, TEXT_STYLES } from '@/tokens/typography';
 
 import { FieldError } from './FieldError';
@@ -106,6 +106,8 @@ const useStyles = createStyles((colors) => ({
     minHeight: SIZES.touchTarget,
     padding: 0,
     textAlign: 'center',
+    borderRadius: RADII.tile,
+    outlineColor: colors.accent,
     color: colors.text,
     fontFamily: FONT_FAMILIES.bold,
     fontSize: TEXT_STYLES.body.fontSize,
