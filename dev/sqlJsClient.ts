@@ -25,16 +25,14 @@ export function exportDatabase(database: Database): Uint8Array {
 
 /** Implements over sql.js the part of expo-sqlite's client that drizzle and the app call. */
 export function createSqlJsClient(database: Database, hooks: StatementHooks): SQLiteDatabase {
-  // drizzle never finalizes a statement, so each execution prepares and frees its own.
-  function execute<Row>(sql: string, params: SqlValue[], readRow: (statement: Statement) => Row) {
+  function execute<Row>(sql: string, statement: Statement, params: SqlValue[], readRow: () => Row) {
     hooks.beforeStatement?.(sql);
     const rows: Row[] = [];
-    const statement = database.prepare(sql);
     try {
       statement.bind(params);
-      while (statement.step()) rows.push(readRow(statement));
+      while (statement.step()) rows.push(readRow());
     } finally {
-      statement.free();
+      statement.reset();
     }
     hooks.afterStatement?.(sql);
     return {
@@ -45,11 +43,17 @@ export function createSqlJsClient(database: Database, hooks: StatementHooks): SQ
   }
 
   const client = {
-    prepareSync: (sql: string) => ({
-      executeSync: (params: SqlValue[] = []) => execute(sql, params, (row) => row.getAsObject()),
-      executeForRawResultSync: (params: SqlValue[] = []) =>
-        execute(sql, params, (row) => row.get()),
-    }),
+    prepareSync(sql: string) {
+      const statement = database.prepare(sql);
+      // drizzle never finalizes a statement. As on a phone, it lives until the next microtask.
+      void Promise.resolve().then(() => statement.free());
+      return {
+        executeSync: (params: SqlValue[] = []) =>
+          execute(sql, statement, params, () => statement.getAsObject()),
+        executeForRawResultSync: (params: SqlValue[] = []) =>
+          execute(sql, statement, params, () => statement.get()),
+      };
+    },
     execSync(sql: string) {
       hooks.beforeStatement?.(sql);
       database.run(sql);

@@ -42,16 +42,18 @@ export function upsertChangedRows<Table extends TableWithId>(
   if (previous === next) return;
   const unchangedRows = new Set(previous);
   const changedRows = next.filter((row) => !unchangedRows.has(row));
-  const set = Object.fromEntries(
-    Object.keys(getTableColumns(table))
-      .filter((key) => key !== 'id')
-      .map((key) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`]),
-  );
-  for (const rows of splitIntoBatches(changedRows)) {
-    transaction
-      .insert<SQLiteTable>(table)
-      .values(rows)
-      .onConflictDoUpdate({ target: table.id, set })
-      .run();
-  }
+  if (changedRows.length === 0) return;
+
+  // Building a query costs far more than running it, so one statement serves every row.
+  const keys = Object.keys(getTableColumns(table));
+  const set = keys
+    .filter((key) => key !== 'id')
+    .map((key) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`] as const);
+  const statement = transaction
+    .insert<SQLiteTable>(table)
+    .values(Object.fromEntries(keys.map((key) => [key, sql.placeholder(key)])))
+    .onConflictDoUpdate({ target: table.id, set: Object.fromEntries(set) })
+    .prepare();
+  const nullRow = Object.fromEntries(keys.map((key) => [key, null]));
+  for (const row of changedRows) statement.run({ ...nullRow, ...row });
 }

@@ -129,7 +129,7 @@ test('a timetable at every limit fits in a file that imports', () => {
       ...texts,
       sessions: Array(4).fill({ ...texts, weeks: listIntegers(1, 30) }),
     })),
-    reminders: createRows('reminders', () => ({ courseId: createId(1) })),
+    reminders: createRows('reminders', (index) => ({ courseId: createId(Math.ceil(index / 10)) })),
     items: createRows('items', () => ({ title: name, note, courseId: createId(1) })),
     changes: createRows('changes', () => ({ kind: 'extraClass', courseId: createId(1), ...slot })),
   });
