@@ -21,14 +21,20 @@ export function groupByBuilding<Member extends { place: Place }>(
   members: Member[],
 ): Building<Member>[] {
   const buildings: Building<Member>[] = [];
+  // Most members repeat a position exactly, which spares measuring to every building again.
+  const buildingsByPosition = new Map<string, Building<Member>>();
   for (const member of members) {
-    const building = buildings.find(({ place }) => isSameBuilding(place, member.place));
-    if (building) {
-      building.members.push(member);
-      building.place.placeName ??= member.place.placeName;
-    } else {
-      buildings.push({ place: { ...member.place }, members: [member] });
+    const position = `${member.place.lat},${member.place.lng}`;
+    let building =
+      buildingsByPosition.get(position) ??
+      buildings.find(({ place }) => isSameBuilding(place, member.place));
+    if (!building) {
+      building = { place: { ...member.place }, members: [] };
+      buildings.push(building);
     }
+    building.members.push(member);
+    building.place.placeName ??= member.place.placeName;
+    buildingsByPosition.set(position, building);
   }
   return buildings;
 }
