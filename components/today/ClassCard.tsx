@@ -1,19 +1,20 @@
+import { View } from 'react-native';
+
 import { COURSE_ICONS } from '@/components/course/courseIcons';
 import { useStatusLabel, VARIANT_LABELS } from '@/components/schedule/statusLabels';
 import { Card } from '@/components/ui/Card';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { RowContent, rowStyles } from '@/components/ui/RowContent';
 import { StatusLabel, type StatusLabelProps } from '@/components/ui/StatusLabel';
 import { createStyles } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
+import { useClock } from '@/core/clock';
 import { useFormatter } from '@/core/locale';
 import { joinDetails } from '@/core/text';
 import { describeAdjustment } from '@/domains/schedule/describeChanges';
 import { isTakingPlace, type Occurrence } from '@/domains/schedule/occurrences';
-import { SPACING } from '@/tokens/layout';
-import { View } from 'react-native';
-import { ProgressBar } from '@/components/ui/ProgressBar';
-import { useClock } from '@/core/clock';
 import { getOccurrenceStatus, getProgress } from '@/domains/schedule/status';
+import { SPACING } from '@/tokens/layout';
 
 import { useOccurrencePress } from './useOccurrencePress';
 
