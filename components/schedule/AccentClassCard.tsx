@@ -32,7 +32,7 @@ export function AccentStatusRow({ isOngoing, label, countdown }: AccentStatusRow
         <StatusLabel icon={icon} label={label} tone="onAccent" />
       </View>
       {countdown && (
-        <Text variant="caption" font="mono" tone="onAccent">
+        <Text variant="caption" font="mono" tone="onAccent" style={styles.countdown}>
           {countdown}
         </Text>
       )}
@@ -56,6 +56,8 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.accentFill,
     boxShadow: colors.accentShadow,
   },
+  // Keeps "1 h 30 min left" beside the status on a 360 pt phone.
+  countdown: { letterSpacing: -1.1 },
   statusRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

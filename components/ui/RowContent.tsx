@@ -8,13 +8,16 @@ import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { useIsLargeText } from './theme';
 
+/** A longer value would squeeze the title until its words break, on a 360 pt phone. */
+const MAX_INLINE_VALUE_LENGTH = 14;
+
 export interface RowContentProps {
   title: string;
   subtitle?: string | null;
   icon?: IconComponent;
   /** A course's colour for the icon's tile. */
   iconColor?: string;
-  /** The current setting, at the row's end. With large text it moves under the title. */
+  /** The current setting, at the row's end. It moves under the title when it is long or large. */
   value?: string | null;
   /** A control or a status that is placed as `value` is. */
   badge?: ReactNode;
@@ -33,13 +36,14 @@ export function describeRow({ title, subtitle, value }: RowContentProps): string
 export function RowContent(props: RowContentProps) {
   const { title, subtitle, icon, iconColor, value, badge, status, note, isDestructive } = props;
   const isLargeText = useIsLargeText();
+  const isValueBelow = isLargeText || (value?.length ?? 0) > MAX_INLINE_VALUE_LENGTH;
   const valueText = value ? (
     <Text
       variant="label"
       font="medium"
       tone="muted"
       numberOfLines={2}
-      style={!isLargeText && styles.value}
+      style={!isValueBelow && styles.value}
     >
       {value}
     </Text>
@@ -63,11 +67,11 @@ export function RowContent(props: RowContentProps) {
           </Text>
         ) : null}
         {note}
-        {isLargeText && valueText}
+        {isValueBelow && valueText}
         {isLargeText && badge}
         {isLargeText && status}
       </View>
-      {!isLargeText && valueText}
+      {!isValueBelow && valueText}
       {!isLargeText && badge}
     </>
   );
@@ -88,5 +92,5 @@ const styles = StyleSheet.create({
   text: { flex: 1, gap: SPACING.xxs },
   titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   title: { flex: 1, minWidth: 0 },
-  value: { maxWidth: '50%', textAlign: 'right' },
+  value: { maxWidth: '40%', textAlign: 'right' },
 });
