@@ -8,7 +8,7 @@ import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { useIsLargeText } from './theme';
 
-/** A longer value would squeeze the title until its words break, on a 360 pt phone. */
+/** Beside an icon, a longer value would squeeze the title until its words break, on a 360 pt phone. */
 const MAX_INLINE_VALUE_LENGTH = 14;
 
 export interface RowContentProps {
@@ -36,7 +36,8 @@ export function describeRow({ title, subtitle, value }: RowContentProps): string
 export function RowContent(props: RowContentProps) {
   const { title, subtitle, icon, iconColor, value, badge, status, note, isDestructive } = props;
   const isLargeText = useIsLargeText();
-  const isValueBelow = isLargeText || (value?.length ?? 0) > MAX_INLINE_VALUE_LENGTH;
+  const isValueBelow =
+    isLargeText || (icon !== undefined && (value?.length ?? 0) > MAX_INLINE_VALUE_LENGTH);
   const valueText = value ? (
     <Text
       variant="label"
@@ -90,7 +91,13 @@ export const rowStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   text: { flex: 1, gap: SPACING.xxs },
-  titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
-  title: { flex: 1, minWidth: 0 },
-  value: { maxWidth: '40%', textAlign: 'right' },
+  // The status wraps under a long title, whose words would otherwise break.
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+  title: { flexGrow: 1, maxWidth: '100%' },
+  value: { maxWidth: '50%', textAlign: 'right' },
 });
